@@ -1,0 +1,63 @@
+import { parseText } from '../values';
+import { findChild } from '../xml/elements';
+import { assertNoEntityDeclarations, parseXml } from '../xml/parseXml';
+import { convertObject } from './convertObject';
+
+const OBJECT_START_PATTERN = /<(?:\w+:)?(?:item|container)[\s>]/g;
+
+function isObjectElement(element) {
+  return element.name === 'item' || element.name === 'container';
+}
+
+function parseOrNull(xml) {
+  try {
+    return parseXml(xml);
+  } catch {
+    return null;
+  }
+}
+
+/** Returns one element per object in `xml`; null for an unreadable object. */
+function parseObjectElements(xml) {
+  const startIndexes = Array.from(
+    xml.matchAll(OBJECT_START_PATTERN),
+    match => match.index,
+  );
+  const root = findChild(parseOrNull(xml), 'DIDL-Lite');
+  const elements = root?.children.filter(isObjectElement) ?? [];
+  if (elements.length === startIndexes.length) {
+    return elements;
+  }
+  // A malformed object hides those after it, so parse each one separately.
+  return startIndexes.map(
+    (startIndex, index) =>
+      parseOrNull(xml.slice(startIndex, startIndexes[index + 1]))
+        ?.children[0] ?? null,
+  );
+}
+
+/**
+ * Parses a DIDL-Lite document. `entryCount` also counts what `objects` leaves
+ * out: unreadable entries, and items that are not audio.
+ *
+ * @param {{serverId?: string, baseUrl?: string, containerTitlePath?: string[]}} context
+ * @returns {{objects: (Track|Container)[], entryCount: number}}
+ */
+export function parseDidl(xml, context = {}) {
+  assertNoEntityDeclarations(xml);
+  const elements = parseObjectElements(xml);
+  return {
+    objects: elements
+      .map(element => element && convertObject(element, context))
+      .filter(Boolean),
+    entryCount: elements.length,
+  };
+}
+
+/** Returns the Track in a renderer's metadata, or null if it has no readable one. */
+export function parseTrackMetadata(metadata, baseUrl) {
+  const root = findChild(parseOrNull(parseText(metadata) ?? ''), 'DIDL-Lite');
+  const item = findChild(root, 'item');
+  const track = item && convertObject(item, { baseUrl });
+  return track?.title ? track : null;
+}

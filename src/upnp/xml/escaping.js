@@ -1,0 +1,49 @@
+/* eslint-disable no-control-regex -- XML forbids these characters. */
+const ILLEGAL_CHARACTERS = /[\x00-\x08\x0b\x0c\x0e-\x1f\ufffe\uffff]/g;
+/* eslint-enable no-control-regex */
+const MAX_CODE_POINT = 0x10ffff;
+const ENTITIES_BY_CHARACTER = {
+  '&': '&amp;',
+  '<': '&lt;',
+  '>': '&gt;',
+  '"': '&quot;',
+  '\r': '&#13;',
+};
+
+export function removeIllegalCharacters(text) {
+  return text.replace(ILLEGAL_CHARACTERS, '');
+}
+
+/** Escapes `text` for element content or a double-quoted attribute. */
+export function escapeXml(text) {
+  return removeIllegalCharacters(text).replace(
+    /[&<>"\r]/g,
+    character => ENTITIES_BY_CHARACTER[character],
+  );
+}
+
+function decodeReference(reference, decimalDigits, hexDigits) {
+  if (reference === '&amp;') {
+    return '&';
+  }
+  const codePoint = hexDigits ? parseInt(hexDigits, 16) : Number(decimalDigits);
+  return codePoint > MAX_CODE_POINT
+    ? reference
+    : removeIllegalCharacters(String.fromCodePoint(codePoint));
+}
+
+/** Decodes one level of entities. A bare `&` stays as literal text. */
+export function unescapeXml(text) {
+  if (!text.includes('&')) {
+    return text;
+  }
+  // A Browse result holds thousands of the first four entities, and a string
+  // replacement is several times faster than a callback. Whatever can produce
+  // `&` is decoded last, so that no output is decoded twice.
+  return text
+    .replace(/&lt;/g, '<')
+    .replace(/&gt;/g, '>')
+    .replace(/&quot;/g, '"')
+    .replace(/&apos;/g, "'")
+    .replace(/&(?:amp|#(\d+)|#x([\da-fA-F]+));/g, decodeReference);
+}

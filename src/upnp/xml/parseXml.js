@@ -1,0 +1,78 @@
+import { XMLParser } from 'fast-xml-parser';
+import { UpnpInvalidResponseError } from '../errors';
+import { MAX_XML_DEPTH } from '../limits';
+import { removeIllegalCharacters, unescapeXml } from './escaping';
+
+/**
+ * @typedef {object} XmlElement
+ * @property {string} name Local name: devices use undeclared prefixes.
+ * @property {?Object<string, string>} rawAttributes Read with `getAttribute`.
+ * @property {XmlElement[]} children
+ * @property {string} text The element's own text, decoded and not trimmed.
+ */
+
+const TEXT_KEY = '#text';
+const CDATA_KEY = '#cdata';
+const ATTRIBUTES_KEY = ':@';
+
+const parser = new XMLParser({
+  preserveOrder: true,
+  ignoreAttributes: false,
+  attributeNamePrefix: '',
+  cdataPropName: CDATA_KEY,
+  ignoreDeclaration: true,
+  ignorePiTags: true,
+  jPath: false,
+  // The title "007" is not the number 7.
+  parseTagValue: false,
+  processEntities: false,
+  trimValues: false,
+  maxNestedTags: MAX_XML_DEPTH,
+});
+
+function convertNodes(name, rawAttributes, nodes, depth) {
+  if (depth > MAX_XML_DEPTH) {
+    throw new Error(`nesting exceeds MAX_XML_DEPTH=${MAX_XML_DEPTH}`);
+  }
+  const children = [];
+  let text = '';
+  for (let index = 0; index < nodes.length; index += 1) {
+    const node = nodes[index];
+    if (node[TEXT_KEY] !== undefined) {
+      text += unescapeXml(node[TEXT_KEY]);
+    } else if (node[CDATA_KEY] !== undefined) {
+      text += node[CDATA_KEY][0][TEXT_KEY];
+    } else {
+      const tagName = Object.keys(node)[0];
+      const localName = tagName.slice(tagName.indexOf(':') + 1);
+      children.push(
+        convertNodes(localName, node[ATTRIBUTES_KEY], node[tagName], depth + 1),
+      );
+    }
+  }
+  return { name, rawAttributes, children, text };
+}
+
+export function assertNoEntityDeclarations(xml) {
+  if (xml.includes('<!DOCTYPE') && xml.includes('<!ENTITY')) {
+    throw new UpnpInvalidResponseError('XML has a DOCTYPE with entities');
+  }
+}
+
+/**
+ * Parses `xml` without validating it, since devices send malformed documents.
+ *
+ * @returns {XmlElement} The document, whose children are the top-level elements.
+ * @throws {UpnpInvalidResponseError}
+ */
+export function parseXml(xml) {
+  assertNoEntityDeclarations(xml);
+  try {
+    const nodes = parser.parse(removeIllegalCharacters(xml));
+    return convertNodes('', undefined, nodes, 0);
+  } catch (error) {
+    throw new UpnpInvalidResponseError(`Invalid XML: ${error.message}`, {
+      cause: error,
+    });
+  }
+}
