@@ -1,0 +1,213 @@
+import { createDeviceControls } from '../../drivers/createDeviceControls';
+import { createSingleFlight } from '../../lib/createSingleFlight';
+import { showMessage } from '../../messages/messagesSlice';
+import { describeControls, hasCapability } from '../capabilities';
+import {
+  deviceConnected,
+  deviceDescribed,
+  deviceDisconnected,
+  deviceStatusChanged,
+  mediaServerDescribed,
+  mediaServerStatusChanged,
+  recordEvicted,
+} from '../deviceActions';
+import {
+  selectActiveDeviceId,
+  selectDeviceById,
+  selectDeviceStatus,
+  selectMediaServerById,
+  selectPairedAmplifier,
+} from '../deviceSelectors';
+import {
+  createDeviceRecord,
+  createServerRecord,
+  MAX_DEVICE_COUNT,
+  selectRecordById,
+  selectRecords,
+} from './deviceRecords';
+
+const LIMIT_MESSAGE = `Faceplate lists up to ${MAX_DEVICE_COUNT} devices. Some on this network are left out.`;
+
+/**
+ * Holds the description and controls of each device and media server whose UDN
+ * has been checked at its current address. Nothing else can receive a command.
+ */
+export function createDeviceRegistry({ dispatch, getState, services }) {
+  /** `{description, controls, whenReady}` by ID. */
+  const connections = new Map();
+  const runOnce = createSingleFlight();
+
+  const getControls = id => connections.get(id)?.controls ?? null;
+  const getDescription = id => connections.get(id)?.description ?? null;
+
+  function setServerOnline(serverId, online) {
+    if (selectMediaServerById(getState(), serverId)?.online === !online) {
+      dispatch(mediaServerStatusChanged({ serverId, online }));
+    }
+  }
+
+  function markUnreachable(deviceId) {
+    const { connection } = selectDeviceStatus(getState(), deviceId);
+    if (
+      selectDeviceById(getState(), deviceId) &&
+      connection !== 'unreachable'
+    ) {
+      dispatch(deviceDisconnected({ deviceId }));
+    }
+  }
+
+  /** Withdraws the description and controls of `id` until it answers again. */
+  function disconnect(id) {
+    connections.delete(id);
+    setServerOnline(id, false);
+    markUnreachable(id);
+  }
+
+  /** At the limit, evicts the longest unseen record. False if none can go. */
+  function reserveRecord(id) {
+    const state = getState();
+    const ids = new Set([
+      ...selectRecords(state).map(record => record.id),
+      ...connections.keys(),
+    ]);
+    if (ids.has(id) || ids.size < MAX_DEVICE_COUNT) {
+      return true;
+    }
+    const retainedIds = new Set([
+      ...connections.keys(),
+      selectActiveDeviceId(state),
+      selectPairedAmplifier(state)?.id,
+    ]);
+    const [oldest] = selectRecords(state)
+      .filter(record => !retainedIds.has(record.id))
+      .sort((first, second) => first.lastSeen - second.lastSeen);
+    dispatch(
+      oldest
+        ? recordEvicted({ id: oldest.id })
+        : showMessage({ text: LIMIT_MESSAGE }),
+    );
+    return Boolean(oldest);
+  }
+
+  async function loadControls(id, connection, description, siblings) {
+    const result = await createDeviceControls({
+      description: connection.description,
+      relatedDescriptions: siblings.filter(other => other !== description),
+      upnpClient: services.upnpClient,
+      http: services.platform.http,
+    }).catch(() => null);
+    if (connections.get(id) !== connection) {
+      return;
+    }
+    if (!result) {
+      connection.isRetryNeeded = true;
+      markUnreachable(id);
+      return;
+    }
+    connection.controls = result.controls;
+    const device = createDeviceRecord(id, description, result);
+    if (
+      hasCapability(device, 'output') ||
+      hasCapability(device, 'serverTools')
+    ) {
+      const changes = describeControls(result.controls);
+      dispatch(deviceDescribed({ device }));
+      dispatch(deviceStatusChanged({ deviceId: id, changes }));
+      dispatch(deviceConnected({ deviceId: id }));
+    }
+  }
+
+  /**
+   * Accepts a freshly read `description` as the device `id`. `siblings` are the
+   * descriptions of the same document. Resolves once the controls are built.
+   * An unchanged address keeps the existing controls.
+   */
+  async function register(id, description, siblings) {
+    const existing = connections.get(id);
+    if (
+      existing?.description.descriptionUrl === description.descriptionUrl &&
+      !existing.isRetryNeeded
+    ) {
+      return existing.whenReady;
+    }
+    if (!reserveRecord(id)) {
+      return undefined;
+    }
+    // Tracks take their serverId from `udn`, which must outlive a regenerated UDN.
+    const connection = { description: { ...description, udn: id } };
+    connections.set(id, connection);
+    connection.whenReady = loadControls(id, connection, description, siblings);
+    if (description.role === 'server') {
+      const server = createServerRecord(id, description);
+      dispatch(mediaServerDescribed({ server }));
+      setServerOnline(id, true);
+    }
+    return connection.whenReady;
+  }
+
+  /**
+   * Reads the description at the last address of `id`, and registers or
+   * disconnects it. Resolves before the controls are built.
+   */
+  function verifyAddress(id) {
+    return runOnce(id, async () => {
+      const record = selectRecordById(getState(), id);
+      if (!record) {
+        return;
+      }
+      const previousConnection = connections.get(id);
+      const descriptions = await services.upnpClient
+        .getDescriptions(record.descriptionUrl, {})
+        .catch(() => []);
+      if (connections.get(id) !== previousConnection) {
+        // A scan found a newer address meanwhile.
+        return;
+      }
+      const description = descriptions.find(({ udn }) => udn === record.udn);
+      if (description) {
+        register(id, description, descriptions);
+      } else {
+        disconnect(id);
+      }
+    });
+  }
+
+  /** Resolves with the controls of a device or server, or null if it is silent. */
+  async function connectDevice(id) {
+    if (!connections.has(id) || connections.get(id).isRetryNeeded) {
+      await verifyAddress(id);
+    }
+    await connections.get(id)?.whenReady;
+    return getControls(id);
+  }
+
+  /**
+   * Resolves with the description of a media server, or null if it is offline.
+   * Tries the last address, then waits for it in a scan.
+   */
+  async function connectServer(serverId) {
+    if (!connections.has(serverId)) {
+      await verifyAddress(serverId);
+    }
+    if (!connections.has(serverId)) {
+      await services.scanner.scanUntil(() => connections.has(serverId));
+    }
+    return getDescription(serverId);
+  }
+
+  return {
+    getControls,
+    getDescription,
+    register,
+    verifyAddress,
+    connectDevice,
+    connectServer,
+    disconnect,
+    /** Marks a server offline after a request to it got no answer. */
+    reportServerFailure: disconnect,
+    disconnectAll: () =>
+      selectRecords(getState()).forEach(({ id }) => disconnect(id)),
+    /** Drops every connection without a state change, for shutdown. */
+    clear: () => connections.clear(),
+  };
+}

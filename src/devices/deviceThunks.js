@@ -1,0 +1,95 @@
+import { activeDeviceChanged, devicePreferencesChanged } from './deviceActions';
+import {
+  selectActiveDeviceId,
+  selectDeviceById,
+  selectDeviceStatus,
+} from './deviceSelectors';
+import { PHONE_DEVICE_ID } from './phoneDevice';
+import {
+  readStatusField,
+  readStatusFields,
+  runCommand,
+  writeStatusField,
+} from './statusThunks';
+
+/** Makes `deviceId` the saved, active device. Resolves once it was contacted. */
+export const activateDevice =
+  deviceId => async (dispatch, getState, services) => {
+    if (!selectDeviceById(getState(), deviceId)) {
+      throw new Error(`activateDevice received unknown deviceId=${deviceId}`);
+    }
+    const previousDeviceId = selectActiveDeviceId(getState());
+    if (deviceId !== previousDeviceId) {
+      dispatch(activeDeviceChanged({ deviceId, previousDeviceId }));
+    }
+    if (deviceId !== PHONE_DEVICE_ID) {
+      await services.deviceRegistry.connectDevice(deviceId);
+    }
+  };
+
+/** Tries the active device now, at its last address and with a scan. */
+export const reconnectActiveDevice =
+  () => async (dispatch, getState, services) => {
+    services.scanner.scan();
+    await services.deviceRegistry.connectDevice(
+      selectActiveDeviceId(getState()),
+    );
+  };
+
+const writePower = (deviceId, power) =>
+  writeStatusField(deviceId, 'power', power, controls =>
+    controls.power.setPower(power),
+  );
+
+/** Sets `power` to 'on' or 'standby'. Resolves with whether it succeeded. */
+export const setPower = (deviceId, power) => dispatch =>
+  dispatch(runCommand(deviceId, () => dispatch(writePower(deviceId, power))));
+
+/** Switches the device on if a fresh reading says standby. Rejects on failure. */
+export const wakeDevice = deviceId => async dispatch => {
+  if ((await dispatch(readStatusField(deviceId, 'power'))) === 'standby') {
+    await dispatch(writePower(deviceId, 'on'));
+  }
+};
+
+/**
+ * Wakes the device and selects the first input for which `isExpectedInput`
+ * holds, unless one is already active. Rejects on failure.
+ */
+export const wakeOnInput =
+  (deviceId, isExpectedInput) => async (dispatch, getState) => {
+    const hasInputs =
+      selectDeviceStatus(getState(), deviceId).inputs.length > 0;
+    const [, activeInputId] = await Promise.all([
+      dispatch(wakeDevice(deviceId)),
+      dispatch(readStatusField(deviceId, 'activeInputId')),
+      hasInputs ? null : dispatch(readStatusFields(deviceId, ['inputs'])),
+    ]);
+    const inputIds = selectDeviceStatus(getState(), deviceId)
+      .inputs.filter(isExpectedInput)
+      .map(({ id }) => id);
+    if (inputIds.length > 0 && !inputIds.includes(activeInputId)) {
+      await dispatch(
+        writeStatusField(deviceId, 'activeInputId', inputIds[0], controls =>
+          controls.inputs.selectInput(inputIds[0]),
+        ),
+      );
+    }
+  };
+
+export const rememberSource = (deviceId, lastSourceId) =>
+  devicePreferencesChanged({ deviceId, preferences: { lastSourceId } });
+
+/**
+ * Switches the active device to a `source` that has an input, waking it first.
+ * Resolves with whether it succeeded.
+ */
+export const switchSource = source => (dispatch, getState) => {
+  const deviceId = selectActiveDeviceId(getState());
+  return dispatch(
+    runCommand(deviceId, async () => {
+      await dispatch(wakeOnInput(deviceId, ({ id }) => id === source.inputId));
+      dispatch(rememberSource(deviceId, source.id));
+    }),
+  );
+};
