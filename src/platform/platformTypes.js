@@ -14,7 +14,7 @@
  * @property {Linking} linking
  * @property {AudioPlayer} audioPlayer
  * @property {KeyValueStore} keyValueStore
- * @property {object} database The WatermelonDB database that holds playlists.
+ * @property {import('./databaseSqlite').PlatformDatabase} database
  * @property {(byteCount: number) => Uint8Array} getRandomBytes Cryptographically secure.
  */
 
