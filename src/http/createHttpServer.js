@@ -1,3 +1,4 @@
+import { createSerialQueue } from '../lib/async';
 import { serveConnection } from './serveConnection';
 
 export const MAX_CONNECTION_COUNT = 64;
@@ -30,16 +31,10 @@ export function createHttpServer({ tcp }) {
   const routes = new Set();
   const listeningListeners = new Set();
   const clients = new Set();
+  const enqueueOperation = createSerialQueue();
   let serverSocket = null;
   let baseUrl = null;
   let preferredPort = ANY_PORT;
-  let lastOperation = Promise.resolve();
-
-  function enqueueOperation(operation) {
-    const result = lastOperation.then(operation);
-    lastOperation = result.catch(() => {});
-    return result;
-  }
 
   function handleRequest(request, response) {
     const route = [...routes].find(({ pathPrefix }) =>
