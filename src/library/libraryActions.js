@@ -1,0 +1,7 @@
+import { createAction } from '@reduxjs/toolkit';
+
+/** Payload `{sourceType, serverId}`: the cached pages of that source are stale. */
+export const libraryChanged = createAction('library/changed');
+
+/** Payload `{serverId, objectId, tags}`: `tags` holds the changed Track fields. */
+export const trackTagsUpdated = createAction('library/trackTagsUpdated');

@@ -1,0 +1,134 @@
+import { collectContainerTracks } from '../../library/collectContainerTracks';
+import { MAX_COLLECTED_TRACK_COUNT } from '../../library/libraryLimits';
+import { forEachRange } from '../../library/paging/forEachRange';
+import { getRangeObjects, readRange } from '../../library/paging/readRange';
+import { selectSourceHostName } from '../../library/sourceSelectors';
+import { traverseInOrder } from '../../library/traversal/traverseInOrder';
+import { traverseRandomly } from '../../library/traversal/traverseRandomly';
+import { formatNumber } from '../../lib/formatting';
+import { describeError } from '../../messages/describeError';
+import { showMessage } from '../../messages/messagesSlice';
+import { selectQueue } from '../playbackSelectors';
+import { MAX_QUEUE_LENGTH } from '../queue/queueModel';
+import { addTracksToQueue, playTracksNext } from '../queueThunks';
+import { createQueueFiller } from './createQueueFiller';
+
+const PRECEDING_RANGE_SIZE = 200;
+const LIMIT_TEXT = `The queue holds up to ${formatNumber(
+  MAX_QUEUE_LENGTH,
+)} tracks.`;
+
+const getTracks = range =>
+  getRangeObjects(range).filter(({ kind }) => kind === 'track');
+
+function reportError(error, container) {
+  return (dispatch, getState) => {
+    const hostName = selectSourceHostName(getState(), container);
+    dispatch(showMessage({ text: describeError(error, hostName) }));
+  };
+}
+
+const reportNoTracks = ({ title }) =>
+  showMessage({ text: `There’s nothing to play in “${title}”.` });
+
+/** Runs `fillQueue(filler, services)` and reports how the fill ended. */
+function runQueueFill(container, fillerOptions, fillQueue) {
+  return async (dispatch, getState, services) => {
+    const filler = createQueueFiller({ dispatch, getState }, fillerOptions);
+    try {
+      await fillQueue(filler, services);
+      filler.flush();
+    } catch (error) {
+      filler.flush();
+      if (filler.isCurrent()) {
+        dispatch(reportError(error, container));
+      }
+      return;
+    }
+    if (!filler.isCurrent()) {
+      return;
+    }
+    if (!filler.hasStarted()) {
+      dispatch(reportNoTracks(container));
+    } else if (selectQueue(getState()).entries.length === MAX_QUEUE_LENGTH) {
+      const outcome = fillerOptions.shuffle
+        ? `They were picked from all of “${container.title}”.`
+        : 'The rest were left out.';
+      dispatch(showMessage({ text: `${LIMIT_TEXT} ${outcome}` }));
+    }
+  };
+}
+
+/**
+ * Replaces the queue with every track below `container`. Playback starts with
+ * the first page, and the queue fills behind it.
+ */
+export function playContainer(container, { shuffle = false } = {}) {
+  const traverse = shuffle ? traverseRandomly : traverseInOrder;
+  return runQueueFill(container, { shuffle }, (filler, services) =>
+    traverse(services, container, { onTracks: filler.append }),
+  );
+}
+
+/**
+ * Plays `track` of the loaded `page` at once, then queues the other tracks
+ * that `container` holds directly: those after it first.
+ */
+export function playFromRow({ container, page, track }) {
+  const startIndex = getTracks(page).indexOf(track);
+  return runQueueFill(container, { startIndex }, async (filler, services) => {
+    const source = services.librarySources.getSource(container);
+    await forEachRange(source, container, {
+      firstRange: page,
+      onRange: range => filler.append(getTracks(range)),
+    });
+    let endIndex = page.startingIndex;
+    let hasCapacity = filler.flush();
+    while (endIndex > 0 && hasCapacity) {
+      const startingIndex = Math.max(0, endIndex - PRECEDING_RANGE_SIZE);
+      const range = await readRange(source, container, {
+        startingIndex,
+        count: endIndex - startingIndex,
+      });
+      hasCapacity = filler.prepend(getTracks(range));
+      endIndex = startingIndex;
+    }
+  });
+}
+
+/**
+ * Thunk that resolves with the tracks of `objects`, which are Tracks and
+ * Containers, or with none after a message that says why.
+ */
+export function collectTracks(objects) {
+  return async dispatch => {
+    let tracks = [];
+    for (const object of objects) {
+      if (tracks.length >= MAX_COLLECTED_TRACK_COUNT) {
+        break;
+      }
+      try {
+        tracks = tracks.concat(
+          object.kind === 'track'
+            ? object
+            : await dispatch(collectContainerTracks(object)),
+        );
+      } catch (error) {
+        dispatch(reportError(error, object));
+        return [];
+      }
+    }
+    if (tracks.length === 0) {
+      dispatch(reportNoTracks(objects[0]));
+    }
+    return tracks;
+  };
+}
+
+export const playObjectsNext = objects => async dispatch =>
+  dispatch(playTracksNext({ tracks: await dispatch(collectTracks(objects)) }));
+
+export const addObjectsToQueue = objects => async dispatch =>
+  dispatch(
+    addTracksToQueue({ tracks: await dispatch(collectTracks(objects)) }),
+  );

@@ -1,0 +1,49 @@
+import { selectQueue } from '../playbackSelectors';
+import { extendQueue, playTracks } from '../queueThunks';
+
+const MAX_BATCH_SIZE = 2000;
+
+/**
+ * Starts a queue with the first tracks that it receives and adds the rest.
+ * It stops as soon as something else replaces the queue, even before its own
+ * first track has arrived. `append`, `flush` and `prepend` return false once
+ * no more tracks are needed.
+ */
+export function createQueueFiller({ dispatch, getState }, playOptions) {
+  let queueId = selectQueue(getState()).id;
+  let queuedCount = 0;
+  let pendingTracks = [];
+
+  const isCurrent = () => selectQueue(getState()).id === queueId;
+  const hasStarted = () => queuedCount > 0;
+
+  function extend(tracks, position) {
+    queuedCount += tracks.length;
+    return dispatch(extendQueue({ queueId, tracks, position }));
+  }
+
+  function flush() {
+    const tracks = pendingTracks;
+    pendingTracks = [];
+    return hasStarted() && extend(tracks, 'end');
+  }
+
+  function append(tracks) {
+    if (!isCurrent()) {
+      return false;
+    }
+    if (!hasStarted()) {
+      queueId = dispatch(playTracks({ ...playOptions, tracks }));
+      queuedCount = tracks.length;
+      return true;
+    }
+    pendingTracks.push(...tracks);
+    // Each edit copies the queue, so the batches grow with it.
+    const batchSize = Math.min(queuedCount, MAX_BATCH_SIZE);
+    return pendingTracks.length < batchSize || flush();
+  }
+
+  const prepend = tracks => extend(tracks, 'start');
+
+  return { append, prepend, flush, isCurrent, hasStarted };
+}
