@@ -1,0 +1,162 @@
+import { createSerialQueue, sleep } from '../../lib/async';
+import { buildTrackMetadata } from '../../upnp/didl/buildDidl';
+import { ignoreFault } from '../../upnp/errors';
+import { formatUpnpDuration, parseText } from '../../upnp/values';
+import { selectResource } from '../selectResource';
+import { subscribeToVariables } from '../subscribeToVariables';
+import { parsePositionInfo, parseTransportInfo } from './transportStatus';
+
+export const STOP_TIMEOUT_MS = 3000;
+const STOP_POLL_INTERVAL_MS = 100;
+const TRANSITION_UNAVAILABLE_FAULT = 701;
+const TRANSPORT_LOCKED_FAULT = 705;
+const STATUS_VARIABLE_NAMES = [
+  'TransportState',
+  'AVTransportURI',
+  'CurrentTrackURI',
+];
+
+/** @returns {Output} Commands reach the renderer one at a time. */
+export function createAvTransportOutput(
+  { upnpClient, service, hasAction, invoke },
+  sinkMimeTypes,
+) {
+  const runCommand = createSerialQueue();
+  // Lets a load on a stopped renderer skip the status request. Null if unknown.
+  let knownStatus = null;
+  let commandCount = 0;
+
+  async function readTransportStatus() {
+    const commandCountAtRequest = commandCount;
+    const status = parseTransportInfo(await invoke('GetTransportInfo'));
+    if (commandCount === commandCountAtRequest) {
+      knownStatus = status;
+    }
+    return status;
+  }
+
+  async function changeTransportState(actionName, args) {
+    try {
+      await invoke(actionName, args);
+    } finally {
+      knownStatus = null;
+      commandCount += 1;
+    }
+  }
+
+  /** Sends an action, and tolerates its refusal in one of `targetStatuses`. */
+  async function requestStatus(actionName, args, targetStatuses) {
+    try {
+      await changeTransportState(actionName, args);
+    } catch (error) {
+      if (
+        error.faultCode !== TRANSITION_UNAVAILABLE_FAULT ||
+        !targetStatuses.includes(await readTransportStatus())
+      ) {
+        throw error;
+      }
+    }
+  }
+
+  // Some renderers acknowledge Stop early and then discard the next URI.
+  async function stopAndWait() {
+    await ignoreFault(changeTransportState('Stop'));
+    const deadlineMs = Date.now() + STOP_TIMEOUT_MS;
+    while (
+      (await readTransportStatus()) !== 'stopped' &&
+      Date.now() < deadlineMs
+    ) {
+      await sleep(STOP_POLL_INTERVAL_MS);
+    }
+  }
+
+  async function loadTrack(track) {
+    const resource = selectResource(track, sinkMimeTypes);
+    const args = {
+      CurrentURI: resource.uri,
+      CurrentURIMetaData: buildTrackMetadata(track, resource),
+    };
+    const wasStopped =
+      (knownStatus ?? (await readTransportStatus())) === 'stopped';
+    if (!wasStopped) {
+      await stopAndWait();
+    }
+    try {
+      await changeTransportState('SetAVTransportURI', args);
+    } catch (error) {
+      // Another controller may have started playback since the last poll.
+      if (!wasStopped || error.faultCode !== TRANSPORT_LOCKED_FAULT) {
+        throw error;
+      }
+      await stopAndWait();
+      await changeTransportState('SetAVTransportURI', args);
+    }
+    return { uri: resource.uri };
+  }
+
+  async function preloadTrack(track) {
+    const resource = track && selectResource(track, sinkMimeTypes);
+    await invoke('SetNextAVTransportURI', {
+      NextURI: resource?.uri,
+      NextURIMetaData: track && buildTrackMetadata(track, resource),
+    });
+    return { uri: resource?.uri ?? null };
+  }
+
+  async function getStatus() {
+    const [status, positionOutputs] = await Promise.all([
+      readTransportStatus(),
+      // Some renderers fault while they have no media.
+      ignoreFault(invoke('GetPositionInfo')),
+    ]);
+    return {
+      status,
+      ...parsePositionInfo(positionOutputs ?? {}, service.controlUrl),
+    };
+  }
+
+  function stop() {
+    return runCommand(() => requestStatus('Stop', {}, ['stopped']));
+  }
+
+  function pause() {
+    return runCommand(() => requestStatus('Pause', {}, ['paused']));
+  }
+
+  return {
+    loadTrack: track => runCommand(() => loadTrack(track)),
+    play: () =>
+      runCommand(() =>
+        requestStatus('Play', { Speed: 1 }, ['playing', 'transitioning']),
+      ),
+    pause: hasAction('Pause') ? pause : stop,
+    stop,
+    getStatus,
+    subscribe: onChange =>
+      subscribeToVariables(
+        upnpClient,
+        service,
+        STATUS_VARIABLE_NAMES,
+        onChange,
+      ),
+    ...(hasAction('SetNextAVTransportURI') && {
+      preloadTrack: track => runCommand(() => preloadTrack(track)),
+      getNextUri: async () => parseText((await invoke('GetMediaInfo')).NextURI),
+    }),
+    ...(hasAction('Seek') && {
+      seek: positionSec =>
+        runCommand(() =>
+          invoke('Seek', {
+            Unit: 'REL_TIME',
+            Target: formatUpnpDuration(positionSec),
+          }),
+        ),
+    }),
+    ...(hasAction('Next') && {
+      skipNext: () => runCommand(() => changeTransportState('Next')),
+    }),
+    ...(hasAction('Previous') && {
+      skipPrevious: () => runCommand(() => changeTransportState('Previous')),
+    }),
+  };
+}

@@ -1,0 +1,102 @@
+import { ignoreFault } from '../../upnp/errors';
+import { parseBoolean, parseInteger } from '../../upnp/values';
+import {
+  convertFromNativeTone,
+  convertFromNativeVolume,
+  convertToNativeTone,
+  convertToNativeVolume,
+  getVolumeStepSize,
+} from '../ranges';
+import { subscribeToVariables } from '../subscribeToVariables';
+
+const MASTER_CHANNEL = { Channel: 'Master' };
+const DEFAULT_VOLUME_RANGE = { min: 0, max: 100, step: 1 };
+const DEFAULT_TONE_RANGE = { min: -10, max: 10, step: 1 };
+const VARIABLE_NAMES_BY_BAND = { bass: 'Bass', treble: 'Treble' };
+
+/** @returns {?VolumeControl} Null on a device with a fixed output level. */
+export function createVolumeControl({
+  upnpClient,
+  service,
+  ranges,
+  hasAction,
+  invoke,
+}) {
+  if (!hasAction('GetVolume') || !hasAction('SetVolume')) {
+    return null;
+  }
+  const range = ranges.Volume ?? DEFAULT_VOLUME_RANGE;
+
+  async function getVolume() {
+    const [volumeOutputs, muteOutputs] = await Promise.all([
+      invoke('GetVolume', MASTER_CHANNEL),
+      hasAction('GetMute')
+        ? ignoreFault(invoke('GetMute', MASTER_CHANNEL))
+        : null,
+    ]);
+    const level = convertFromNativeVolume(
+      parseInteger(volumeOutputs.CurrentVolume),
+      range,
+    );
+    const isMuted = parseBoolean(muteOutputs?.CurrentMute);
+    // Some renderers read zero while muted, whatever the level is.
+    return { level: isMuted && level === 0 ? null : level, isMuted };
+  }
+
+  return {
+    stepSize: getVolumeStepSize(range),
+    getVolume,
+    setLevel: level =>
+      invoke('SetVolume', {
+        ...MASTER_CHANNEL,
+        DesiredVolume: convertToNativeVolume(level, range),
+      }),
+    setMuted: isMuted =>
+      invoke('SetMute', { ...MASTER_CHANNEL, DesiredMute: isMuted }),
+    subscribe: onChange =>
+      subscribeToVariables(upnpClient, service, ['Volume', 'Mute'], onChange),
+  };
+}
+
+/** @returns {?ToneControl} Bass and treble are an extension of the standard. */
+export function createToneControl({ ranges, hasAction, invoke }) {
+  const bands = Object.keys(VARIABLE_NAMES_BY_BAND).filter(band => {
+    const name = VARIABLE_NAMES_BY_BAND[band];
+    return hasAction(`Get${name}`) && hasAction(`Set${name}`);
+  });
+  if (bands.length === 0) {
+    return null;
+  }
+
+  async function readBand(band) {
+    if (!bands.includes(band)) {
+      return null;
+    }
+    const name = VARIABLE_NAMES_BY_BAND[band];
+    const outputs = await invoke(`Get${name}`);
+    return convertFromNativeTone(
+      parseInteger(outputs[`Current${name}`]),
+      ranges[name] ?? DEFAULT_TONE_RANGE,
+    );
+  }
+
+  return {
+    bands,
+    async getTone() {
+      const [bass, treble] = await Promise.all([
+        readBand('bass'),
+        readBand('treble'),
+      ]);
+      return { bass, mid: null, treble };
+    },
+    setBand(band, value) {
+      const name = VARIABLE_NAMES_BY_BAND[band];
+      return invoke(`Set${name}`, {
+        [`Desired${name}`]: convertToNativeTone(
+          value,
+          ranges[name] ?? DEFAULT_TONE_RANGE,
+        ),
+      });
+    },
+  };
+}
