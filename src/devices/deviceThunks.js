@@ -80,16 +80,23 @@ export const wakeOnInput =
 export const rememberSource = (deviceId, lastSourceId) =>
   devicePreferencesChanged({ deviceId, preferences: { lastSourceId } });
 
+/** Wakes the device and selects `inputId`. Resolves with whether it succeeded. */
+export const switchInput = (deviceId, inputId) => dispatch =>
+  dispatch(
+    runCommand(deviceId, () =>
+      dispatch(wakeOnInput(deviceId, ({ id }) => id === inputId)),
+    ),
+  );
+
 /**
- * Switches the active device to a `source` that has an input, waking it first.
+ * Switches the active device to a `source` that has an input.
  * Resolves with whether it succeeded.
  */
-export const switchSource = source => (dispatch, getState) => {
+export const switchSource = source => async (dispatch, getState) => {
   const deviceId = selectActiveDeviceId(getState());
-  return dispatch(
-    runCommand(deviceId, async () => {
-      await dispatch(wakeOnInput(deviceId, ({ id }) => id === source.inputId));
-      dispatch(rememberSource(deviceId, source.id));
-    }),
-  );
+  const isSwitched = await dispatch(switchInput(deviceId, source.inputId));
+  if (isSwitched) {
+    dispatch(rememberSource(deviceId, source.id));
+  }
+  return isSwitched;
 };

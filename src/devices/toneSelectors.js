@@ -13,6 +13,12 @@ const selectToneTarget = state => selectControlTarget(state, 'tone');
 const selectToneStatus = state =>
   selectDeviceStatus(state, selectToneTarget(state)?.id);
 
+/** The tone target or the active device, whichever is on Bluetooth, or null. */
+export const selectBluetoothDeviceId = state =>
+  [selectToneTarget(state)?.id, selectActiveDeviceId(state)].find(
+    deviceId => selectActiveInput(state, deviceId)?.type === 'bluetooth',
+  ) ?? null;
+
 /**
  * Why tone cannot be changed: 'unsupported', 'unreachable', 'standby',
  * 'bluetooth' or 'loading'. Null when it can.
@@ -29,10 +35,7 @@ export function selectToneLockReason(state) {
   if (power === 'standby') {
     return 'standby';
   }
-  const isBluetooth = [target.id, selectActiveDeviceId(state)].some(
-    deviceId => selectActiveInput(state, deviceId)?.type === 'bluetooth',
-  );
-  if (isBluetooth) {
+  if (selectBluetoothDeviceId(state) !== null) {
     return 'bluetooth';
   }
   return tone === null ? 'loading' : null;

@@ -1,0 +1,141 @@
+import { Buffer } from 'buffer';
+import { describeError } from '../messages/describeError';
+import { devicePreferencesChanged, deviceRenamed } from './deviceActions';
+import {
+  selectActiveDevice,
+  selectActiveDeviceId,
+  selectActiveDeviceStatus,
+} from './deviceSelectors';
+import {
+  readStatusField,
+  refreshStatusFields,
+  requireControls,
+  runCommand,
+  writeStatusField,
+} from './statusThunks';
+
+// eslint-disable-next-line no-control-regex
+const CONTROL_CHARACTER_PATTERN = /[\u0000-\u001f\u007f]/;
+
+const SETTER_NAMES = {
+  standbyMode: 'setStandbyMode',
+  isAutoOffEnabled: 'setAutoOff',
+  brightness: 'setBrightness',
+};
+
+/** Returns the user's sentence for an invalid `name`, or null if it is valid. */
+export function validateName(name, maxNameBytes) {
+  if (name === '') {
+    return 'Enter a name.';
+  }
+  if (CONTROL_CHARACTER_PATTERN.test(name)) {
+    return 'Use letters, numbers and punctuation, on one line.';
+  }
+  if (maxNameBytes !== null && Buffer.byteLength(name) > maxNameBytes) {
+    return 'That name is too long for this device. Try a shorter one.';
+  }
+  return null;
+}
+
+/**
+ * Reads everything that Device settings shows. Resolves with the user's sentence
+ * if the settings cannot be read, else with null.
+ */
+export const loadDeviceSettings = () => async (dispatch, getState) => {
+  const { id: deviceId, name } = selectActiveDevice(getState());
+  try {
+    const [settings] = await Promise.all([
+      dispatch(readStatusField(deviceId, 'settings')),
+      dispatch(
+        refreshStatusFields(deviceId, [
+          'inputs',
+          'roomTuning',
+          'streamingLinkStatus',
+        ]),
+      ),
+    ]);
+    if (settings?.deviceName && settings.deviceName !== name) {
+      dispatch(deviceRenamed({ deviceId, name: settings.deviceName }));
+    }
+    return null;
+  } catch (error) {
+    return describeError(error, name);
+  }
+};
+
+/** Sets 'standbyMode', 'isAutoOffEnabled' or 'brightness' on the active device. */
+export const changeDeviceSetting = (key, value) => (dispatch, getState) => {
+  const deviceId = selectActiveDeviceId(getState());
+  const { settings } = selectActiveDeviceStatus(getState());
+  const write = writeStatusField(
+    deviceId,
+    'settings',
+    { ...settings, [key]: value },
+    controls => controls.settings[SETTER_NAMES[key]](value),
+  );
+  return dispatch(runCommand(deviceId, () => dispatch(write)));
+};
+
+/** Resolves with null once `save(deviceId, name)` succeeded, else with the error text. */
+const saveName = (text, save) => async (dispatch, getState) => {
+  const device = selectActiveDevice(getState());
+  const name = text.trim();
+  const { maxNameBytes } = selectActiveDeviceStatus(getState());
+  const errorText = validateName(name, maxNameBytes);
+  if (errorText) {
+    return errorText;
+  }
+  try {
+    await save(device.id, name);
+    return null;
+  } catch (error) {
+    return describeError(error, device.name);
+  }
+};
+
+/** Resolves with the error text to show beside the field, or null. */
+export const renameDevice = text => (dispatch, getState, services) =>
+  dispatch(
+    saveName(text, async (deviceId, name) => {
+      await requireControls(services, deviceId).settings.setDeviceName(name);
+      dispatch(deviceRenamed({ deviceId, name }));
+    }),
+  );
+
+/** Resolves with the error text to show beside the field, or null. */
+export const renameInput = (inputId, text) => (dispatch, getState) =>
+  dispatch(
+    saveName(text, (deviceId, name) => {
+      const inputs = selectActiveDeviceStatus(getState()).inputs.map(input =>
+        input.id === inputId ? { ...input, name } : input,
+      );
+      return dispatch(
+        writeStatusField(deviceId, 'inputs', inputs, controls =>
+          controls.settings.setInputName(inputId, name),
+        ),
+      );
+    }),
+  );
+
+export const changeActivePreferences = preferences => (dispatch, getState) =>
+  dispatch(
+    devicePreferencesChanged({
+      deviceId: selectActiveDeviceId(getState()),
+      preferences,
+    }),
+  );
+
+/** Pairs the active device with an amplifier's input. Two nulls unpair it. */
+export const pairAmplifier = (pairedAmpId, pairedAmpInputId) =>
+  changeActivePreferences({ pairedAmpId, pairedAmpInputId });
+
+/** Opens the streaming service's own app. Resolves with whether it opened. */
+export const openStreamingApp = () => async (dispatch, getState, services) => {
+  const deviceId = selectActiveDeviceId(getState());
+  const appUrl =
+    services.deviceRegistry.getControls(deviceId)?.streaming?.appUrl;
+  return Boolean(appUrl) && services.platform.linking.openUrl(appUrl);
+};
+
+export const openSystemSettings = () => (dispatch, getState, services) =>
+  services.platform.linking.openSettings();
