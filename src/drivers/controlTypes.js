@@ -6,7 +6,8 @@
 /**
  * @typedef {object} DriverContext
  * @property {Description} description
- * @property {Description[]} relatedDescriptions Other devices on the same host.
+ * @property {Description[]} relatedDescriptions The other devices of the same
+ *   description document.
  * @property {UpnpClient} upnpClient
  * @property {object} http The platform's HTTP client.
  */

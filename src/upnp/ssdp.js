@@ -5,7 +5,8 @@ export const SCAN_DURATION_MS = 10000;
 // Well above the supported device count; bounds the work that a flood causes.
 export const MAX_RESPONSE_COUNT = 1024;
 
-const MULTICAST_DESTINATION = { address: '239.255.255.250', port: 1900 };
+const MULTICAST_ADDRESS = '239.255.255.250';
+const SSDP_PORT = 1900;
 // Datagrams get lost on Wi-Fi, and some devices ignore the first search.
 const SEARCH_DELAYS_MS = [0, 1000, 3000, 6000];
 const SEARCH_TARGETS = [
@@ -14,10 +15,10 @@ const SEARCH_TARGETS = [
   'urn:av-openhome-org:service:Product:1',
 ];
 
-function buildSearchRequest(searchTarget) {
+function buildSearchRequest(searchTarget, destination) {
   return [
     'M-SEARCH * HTTP/1.1',
-    `HOST: ${MULTICAST_DESTINATION.address}:${MULTICAST_DESTINATION.port}`,
+    `HOST: ${destination.address}:${destination.port}`,
     'MAN: "ssdp:discover"',
     'MX: 1',
     `ST: ${searchTarget}`,
@@ -55,14 +56,14 @@ export function parseSearchResponse(text, senderAddress) {
   };
 }
 
-function searchUntilDone(socket, signal) {
+function searchUntilDone(socket, destination, signal) {
   return new Promise((resolve, reject) => {
     let hasSent = false;
     let sendError = null;
 
     function sendSearches() {
       for (const target of SEARCH_TARGETS) {
-        socket.send(buildSearchRequest(target), MULTICAST_DESTINATION).then(
+        socket.send(buildSearchRequest(target, destination), destination).then(
           () => (hasSent = true),
           error => (sendError = error),
         );
@@ -90,10 +91,11 @@ function searchUntilDone(socket, signal) {
 /**
  * Scans for `SCAN_DURATION_MS` and calls `onResponse` once per device and
  * location. Resolves early on abort; rejects if no search could be sent.
+ * `targetAddress` searches one host, for networks that block multicast.
  */
 export async function discoverDevices(
   udp,
-  { localAddress, onResponse, signal },
+  { localAddress, targetAddress = MULTICAST_ADDRESS, onResponse, signal },
 ) {
   const responseKeys = new Set();
   const socket = await udp.openSocket({
@@ -112,7 +114,8 @@ export async function discoverDevices(
   });
   try {
     if (!signal?.aborted) {
-      await searchUntilDone(socket, signal);
+      const destination = { address: targetAddress, port: SSDP_PORT };
+      await searchUntilDone(socket, destination, signal);
     }
   } finally {
     socket.close();
