@@ -15,6 +15,8 @@ const TRANSFORMED_PACKAGES = [
   'file-type',
   'uint8array-extras',
   'win-guid',
+  'media-typer',
+  'content-type',
   '@borewit',
   '@tokenizer',
 ];

@@ -1,0 +1,73 @@
+import { StyleSheet } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
+import { MiniPlayer } from '../player/MiniPlayer';
+import { ConnectionBanner } from './ConnectionBanner';
+import { DeviceChip } from './DeviceChip';
+import { ScreenFrame } from './ScreenFrame';
+import { StackHeader } from './StackHeader';
+import { useIsBlockedByWifi, WifiRequiredState } from './WifiRequiredState';
+
+/**
+ * The frame of every stack route. `children` is its scrolling body: a
+ * ScreenScrollView, or a list that calls useScreenScroll.
+ *
+ * @param {object} props
+ * @param {string} props.title Shown after scrolling and by the routes above.
+ * @param {'forDevice'|'always'|'never'} [props.wifiRequirement]
+ * @param {React.ReactNode} [props.chip] Replaces the device chip; null hides it.
+ * @param {React.ReactNode} [props.headerActions] Icon buttons after the chip.
+ * @param {React.ReactNode} [props.banner] Replaces the connection banner.
+ * @param {React.ReactNode} [props.backdrop] Drawn behind everything.
+ * @param {React.ReactNode} [props.footer] Buttons that stay above the keyboard;
+ *   they replace the mini player.
+ */
+export function Screen({
+  title,
+  wifiRequirement = 'forDevice',
+  chip = <DeviceChip />,
+  headerActions,
+  banner,
+  backdrop,
+  footer,
+  hasMiniPlayer = false,
+  children,
+}) {
+  const { isTwoPane, pageMargin } = useLayout();
+  const isBlocked = useIsBlockedByWifi(wifiRequirement);
+  const connectionBanner = (
+    <ConnectionBanner
+      style={[styles.banner, { marginHorizontal: pageMargin }]}
+    />
+  );
+
+  const renderHeader = isScrolled => (
+    <>
+      <StackHeader
+        title={title}
+        isScrolled={isScrolled}
+        trailing={
+          <>
+            {chip}
+            {headerActions}
+          </>
+        }
+      />
+      {!isBlocked && (banner === undefined ? connectionBanner : banner)}
+    </>
+  );
+
+  return (
+    <ScreenFrame
+      renderHeader={renderHeader}
+      backdrop={!isBlocked && backdrop}
+      footer={!isBlocked && footer}
+      miniPlayer={hasMiniPlayer && !isTwoPane && <MiniPlayer />}
+    >
+      {isBlocked ? <WifiRequiredState /> : children}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { marginTop: 12 },
+});

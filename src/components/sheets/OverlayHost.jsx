@@ -1,0 +1,53 @@
+import {
+  NavigationContext,
+  NavigationRouteContext,
+} from '@react-navigation/native';
+import { createContext, useContext, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+
+const OpenCountContext = createContext(null);
+
+/**
+ * Draws sheets and dialogs above `children`, which screen readers cannot reach
+ * while one is open.
+ */
+export function OverlayHost({ children }) {
+  const [openCount, setOpenCount] = useState(0);
+  return (
+    <OpenCountContext value={setOpenCount}>
+      <Portal.Host>
+        <View aria-hidden={openCount > 0} style={styles.content}>
+          {children}
+        </View>
+      </Portal.Host>
+    </OpenCountContext>
+  );
+}
+
+/** Renders `children` in the OverlayHost, with the caller's navigation. */
+export function Overlay({ isOpen, children }) {
+  const setOpenCount = useContext(OpenCountContext);
+  const navigation = useContext(NavigationContext);
+  const route = useContext(NavigationRouteContext);
+  useEffect(() => {
+    if (!isOpen) {
+      return undefined;
+    }
+    setOpenCount(count => count + 1);
+    return () => setOpenCount(count => count - 1);
+  }, [isOpen, setOpenCount]);
+  return (
+    <Portal>
+      <NavigationContext value={navigation}>
+        <NavigationRouteContext value={route}>
+          {children}
+        </NavigationRouteContext>
+      </NavigationContext>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+});

@@ -1,0 +1,45 @@
+import { View } from 'react-native';
+import { radii } from '../../theme/tokens';
+import { createThemedStyles } from '../../theme/useTheme';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+/** An inline notice. `action` is `{label, onPress}`. */
+export function Banner({ icon, title, message, action, style }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.banner, style]}>
+      <Icon icon={icon} color="accent" />
+      <View accessible role="alert" aria-live="polite" style={styles.text}>
+        <Text variant="titleSmall">{title}</Text>
+        {message ? (
+          <Text variant="caption" color="textSecondary">
+            {message}
+          </Text>
+        ) : null}
+      </View>
+      {action && (
+        <Button
+          variant="text"
+          label={action.label}
+          onPress={action.onPress}
+          style={styles.action}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 14,
+    borderRadius: radii.tile,
+    backgroundColor: colors.surfaceAccent,
+  },
+  text: { flex: 1, paddingVertical: 12 },
+  action: { marginHorizontal: -10, maxWidth: '45%' },
+}));

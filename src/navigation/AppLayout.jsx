@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AmplifierVolumeDialog } from '../components/device/AmplifierVolumeDialog';
+import { RouteTitlesProvider } from '../components/screen/routeTitles';
+import { OverlayHost } from '../components/sheets/OverlayHost';
+import { useLayout } from '../hooks/useLayout';
+import { ToastHost } from '../overlays/ToastHost';
+import { PlayerPane } from '../screens/nowPlaying/PlayerPane';
+import { createThemedStyles } from '../theme/useTheme';
+import { RootStack } from './RootStack';
+
+/** The stack, the tablet's player pane beside it, and the overlays above. */
+export function AppLayout() {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { isTwoPane, stackWidth } = useLayout();
+  const insets = useSafeAreaInsets();
+  const [isPaneExpanded, setIsPaneExpanded] = useState(false);
+
+  useEffect(
+    () => navigation.addListener('state', () => setIsPaneExpanded(false)),
+    [navigation],
+  );
+
+  return (
+    <>
+      <OverlayHost>
+        <View style={styles.window}>
+          <View
+            aria-hidden={isTwoPane && isPaneExpanded}
+            style={[
+              styles.stack,
+              { width: stackWidth, marginLeft: insets.left },
+            ]}
+          >
+            <RouteTitlesProvider>
+              <RootStack />
+            </RouteTitlesProvider>
+          </View>
+          {isTwoPane && (
+            <PlayerPane
+              isExpanded={isPaneExpanded}
+              onExpandedChange={setIsPaneExpanded}
+            />
+          )}
+        </View>
+        <AmplifierVolumeDialog />
+      </OverlayHost>
+      <ToastHost />
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  window: { flex: 1, backgroundColor: colors.background },
+  stack: { flex: 1 },
+}));

@@ -1,0 +1,102 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import Toast from 'react-native-toast-message';
+import { useDispatch, useSelector } from 'react-redux';
+import { Button } from '../components/ui/Button';
+import { Text } from '../components/ui/Text';
+import { TranslucentSurface } from '../components/ui/TranslucentSurface';
+import { selectIsAppActive } from '../devices/deviceSelectors';
+import { useClosingContent } from '../hooks/useClosingContent';
+import { useLayout } from '../hooks/useLayout';
+import {
+  dismissMessage,
+  selectVisibleMessage,
+} from '../messages/messagesSlice';
+import { sizes } from '../theme/tokens';
+
+const MIN_DURATION_MS = 3000;
+const ACTION_DURATION_MS = 5000;
+const READING_MS_PER_CHARACTER = 55;
+
+function getDurationMs({ text, action }) {
+  return Math.max(
+    action ? ACTION_DURATION_MS : MIN_DURATION_MS,
+    text.length * READING_MS_PER_CHARACTER,
+  );
+}
+
+function ToastMessage() {
+  const dispatch = useDispatch();
+  const visibleMessage = useSelector(selectVisibleMessage);
+  const message = useClosingContent(visibleMessage !== null, visibleMessage);
+  if (message === null) {
+    return null;
+  }
+
+  function runAction() {
+    dispatch(dismissMessage(message.id));
+    dispatch(message.action.reduxAction);
+  }
+
+  return (
+    <View style={styles.anchor}>
+      <TranslucentSurface style={styles.toast}>
+        <Text role="alert" style={styles.text}>
+          {message.text}
+        </Text>
+        {message.action && (
+          <Button
+            key={message.id}
+            variant="text"
+            label={message.action.label}
+            isDisabled={visibleMessage === null}
+            onPress={runAction}
+          />
+        )}
+      </TranslucentSurface>
+    </View>
+  );
+}
+
+const TOAST_CONFIG = { message: () => <ToastMessage /> };
+
+/** Shows the store's messages one at a time, while the app is in front. */
+export function ToastHost() {
+  const dispatch = useDispatch();
+  const message = useSelector(selectVisibleMessage);
+  const isAppActive = useSelector(selectIsAppActive);
+  const { bottomInset } = useLayout();
+  const animationMs = useReducedMotion() ? 0 : 320;
+
+  useEffect(() => {
+    if (message === null || !isAppActive) {
+      Toast.hide();
+      return undefined;
+    }
+    const dismiss = () => dispatch(dismissMessage(message.id));
+    Toast.show({
+      type: 'message',
+      position: 'bottom',
+      autoHide: false,
+      swipeable: false,
+      bottomOffset: bottomInset + sizes.miniPlayer + 10,
+      animationConfig: { type: 'timing', duration: animationMs },
+    });
+    AccessibilityInfo.announceForAccessibility(message.text);
+    const timer = setTimeout(dismiss, getDurationMs(message));
+    return () => clearTimeout(timer);
+  }, [animationMs, bottomInset, dispatch, isAppActive, message]);
+
+  return <Toast config={TOAST_CONFIG} type="message" position="bottom" />;
+}
+
+const styles = StyleSheet.create({
+  anchor: {
+    maxWidth: sizes.maxFormWidth,
+    paddingHorizontal: sizes.pageMargin,
+    pointerEvents: 'box-none',
+  },
+  toast: { minHeight: sizes.touchTarget, paddingHorizontal: 8 },
+  text: { flexShrink: 1, paddingHorizontal: 12, paddingVertical: 10 },
+});

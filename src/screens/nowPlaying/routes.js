@@ -1,0 +1,3 @@
+import { NowPlayingScreen } from './NowPlayingScreen';
+
+export const nowPlayingRoutes = { NowPlaying: NowPlayingScreen };

@@ -1,0 +1,3 @@
+import { QueueScreen } from './QueueScreen';
+
+export const queueRoutes = { Queue: QueueScreen };
