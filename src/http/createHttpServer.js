@@ -1,9 +1,10 @@
-import { createSerialQueue } from '../lib/async';
+import { createSerialQueue, sleep } from '../lib/async';
 import { serveConnection } from './serveConnection';
 
 export const MAX_CONNECTION_COUNT = 64;
 
 const ANY_PORT = 0;
+const PORT_RETRY_DELAY_MS = 100;
 
 /**
  * @typedef {Object} HttpRequest
@@ -74,6 +75,19 @@ export function createHttpServer({ tcp }) {
     });
   }
 
+  async function openPreferredPort(host) {
+    try {
+      return await openServerSocket(host, preferredPort);
+    } catch {
+      // Android releases a closed port asynchronously. If the port is still
+      // occupied after the delay, another process has bound it.
+      await sleep(PORT_RETRY_DELAY_MS);
+      return openServerSocket(host, preferredPort).catch(() =>
+        openServerSocket(host, ANY_PORT),
+      );
+    }
+  }
+
   async function closeServerSocket() {
     const closingSocket = serverSocket;
     serverSocket = null;
@@ -84,10 +98,7 @@ export function createHttpServer({ tcp }) {
   function listen(address) {
     return enqueueOperation(async () => {
       await closeServerSocket();
-      // Another process may have bound preferredPort in the meantime.
-      serverSocket = await openServerSocket(address, preferredPort).catch(() =>
-        openServerSocket(address, ANY_PORT),
-      );
+      serverSocket = await openPreferredPort(address);
       preferredPort = serverSocket.port;
       baseUrl = `http://${address}:${serverSocket.port}`;
       listeningListeners.forEach(listener => listener(baseUrl));

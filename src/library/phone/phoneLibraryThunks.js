@@ -16,9 +16,11 @@ export function requestMusicPermission() {
     const permission = await platform.files
       .requestMusicPermission()
       .catch(() => 'blocked');
-    const scan = phoneLibrary.refresh();
-    dispatch(musicPermissionChanged({ permission }));
-    await scan;
+    if (permission === 'granted') {
+      await phoneLibrary.refresh();
+    } else {
+      dispatch(musicPermissionChanged({ permission }));
+    }
   };
 }
 

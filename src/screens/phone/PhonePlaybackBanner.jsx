@@ -1,0 +1,44 @@
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { useDispatch, useSelector } from 'react-redux';
+import { Banner } from '../../components/ui/Banner';
+import { resumePhonePlayback } from '../../playback/phone/backgroundWarning';
+import {
+  phoneWarningDismissed,
+  selectPhonePlaybackWarning,
+} from '../../playback/phone/phonePlaybackSlice';
+
+/** Warns while a renderer plays from this phone, and offers to resume. */
+export function PhonePlaybackBanner({ style }) {
+  const dispatch = useDispatch();
+  const warning = useSelector(selectPhonePlaybackWarning);
+  if (warning === 'stopped') {
+    return (
+      <Banner
+        icon={CirclePause}
+        title="The music stopped"
+        message="Faceplate was in the background."
+        action={{
+          label: 'Resume',
+          onPress: () => dispatch(resumePhonePlayback()),
+        }}
+        style={style}
+      />
+    );
+  }
+  if (warning === 'mayStop') {
+    return (
+      <Banner
+        icon={Smartphone}
+        title="Keep Faceplate open"
+        message="Music from this phone may stop if you leave."
+        action={{
+          label: 'OK',
+          onPress: () => dispatch(phoneWarningDismissed()),
+        }}
+        style={style}
+      />
+    );
+  }
+  return null;
+}
