@@ -1,0 +1,73 @@
+import {
+  hasSamePath,
+  isIndistinguishable,
+  isPlausibleCandidate,
+} from './recordingIdentity';
+import { selectExactMatch, selectMatch } from './selectMatch';
+
+const MAX_LOCATED_CANDIDATE_COUNT = 40;
+
+function isUnchanged(saved, current) {
+  const isPathKnown =
+    saved.containerTitlePath.length > 0 &&
+    current.containerTitlePath.length > 0;
+  return (
+    isIndistinguishable(saved, current) &&
+    (!isPathKnown || hasSamePath(saved, current))
+  );
+}
+
+/** Runs looser queries until one returns a track that equals `saved`. */
+async function searchCandidates(saved, lookup) {
+  const isExact = track => isIndistinguishable(saved, track);
+  const tracks = await lookup.searchTracks(saved, isExact);
+  const exactTracks = tracks.filter(isExact);
+  const candidates =
+    exactTracks.length > 0
+      ? exactTracks
+      : tracks.filter(track => isPlausibleCandidate(saved, track));
+  const locatedCandidates = [];
+  for (const track of candidates.slice(0, MAX_LOCATED_CANDIDATE_COUNT)) {
+    locatedCandidates.push(await lookup.locateTrack(track));
+  }
+  return locatedCandidates;
+}
+
+async function findMovedTrack(saved, current, lookup) {
+  const currentTracks = current ? [current] : [];
+  const searchedTracks = await searchCandidates(saved, lookup);
+  const searchMatch =
+    selectExactMatch(saved, searchedTracks) &&
+    selectExactMatch(saved, [...searchedTracks, ...currentTracks]);
+  if (searchMatch) {
+    return { status: 'resolved', track: searchMatch };
+  }
+  const pathTracks = await lookup.listTracksAtPath(saved.containerTitlePath);
+  return selectMatch(saved, [
+    ...pathTracks,
+    ...searchedTracks,
+    ...currentTracks,
+  ]);
+}
+
+/**
+ * Finds `saved` on its server: by object ID, then by Search, then by its
+ * container path. Rejects when the server stops answering.
+ *
+ * @param {import('../../lib/mediaObjects').Track} saved
+ * @param {ReturnType<import('./createServerLookup').createServerLookup>} lookup
+ * @returns {Promise<import('./resolveTrack').Resolution>}
+ */
+export async function findServerTrack(saved, lookup) {
+  const object = await lookup.getTrack(saved.objectId);
+  const current =
+    object && isPlausibleCandidate(saved, object)
+      ? await lookup.locateTrack(object)
+      : null;
+  if (current && isUnchanged(saved, current)) {
+    const { containerTitlePath } =
+      saved.containerTitlePath.length > 0 ? saved : current;
+    return { status: 'resolved', track: { ...current, containerTitlePath } };
+  }
+  return findMovedTrack(saved, current, lookup);
+}

@@ -1,0 +1,74 @@
+import { connectServerLookup } from './createServerLookup';
+import { findPhoneTrack } from './findPhoneTrack';
+import { findServerTrack } from './findServerTrack';
+import {
+  trackRelinked,
+  trackResolutionFailed,
+  trackVerified,
+} from './resolutionActions';
+
+/**
+ * @typedef {import('../../lib/mediaObjects').Track} Track
+ * @typedef {{status: 'resolved', track: Track}
+ *   | {status: 'ambiguous', candidates: Track[]}
+ *   | {status: 'offline' | 'notFound'}} Resolution
+ */
+
+const RESOLVABLE_SOURCE_TYPES = ['networkServer', 'phone'];
+const OFFLINE = Object.freeze({ status: 'offline' });
+const ADDRESS_ERROR_CODES = ['timeout', 'unreachable', 'httpStatus'];
+
+async function findOnServer(saved, services, { canReconnect }) {
+  try {
+    const lookup = await connectServerLookup(saved.serverId, services);
+    return lookup ? await findServerTrack(saved, lookup) : OFFLINE;
+  } catch (error) {
+    services.deviceRegistry.reportServerFailure(saved.serverId);
+    // The server may have restarted at another address.
+    return canReconnect && ADDRESS_ERROR_CODES.includes(error.code)
+      ? findOnServer(saved, services, { canReconnect: false })
+      : OFFLINE;
+  }
+}
+
+/**
+ * Finds the recording that the snapshot `saved` describes, and announces
+ * nothing.
+ *
+ * @returns {Promise<Resolution>}
+ */
+export async function findSavedTrack(saved, services) {
+  if (saved.sourceType === 'networkServer') {
+    return findOnServer(saved, services, { canReconnect: true });
+  }
+  try {
+    return await findPhoneTrack(saved, services.phoneLibrary);
+  } catch {
+    return OFFLINE;
+  }
+}
+
+function createAnnouncement(saved, { status, track }) {
+  if (status !== 'resolved') {
+    return trackResolutionFailed({ track: saved, status });
+  }
+  return JSON.stringify(saved) === JSON.stringify(track)
+    ? trackVerified({ track })
+    : trackRelinked({ previousTrack: saved, track });
+}
+
+/**
+ * Checks the snapshot `saved` before it plays, and announces the result to
+ * whatever stores it. USB, CD and streaming tracks resolve to themselves. The
+ * thunk resolves with a `Resolution` and never rejects.
+ */
+export function resolveTrack(saved) {
+  return async (dispatch, getState, services) => {
+    if (!RESOLVABLE_SOURCE_TYPES.includes(saved.sourceType)) {
+      return { status: 'resolved', track: saved };
+    }
+    const resolution = await findSavedTrack(saved, services);
+    dispatch(createAnnouncement(saved, resolution));
+    return resolution;
+  };
+}

@@ -1,0 +1,76 @@
+export const MAX_NAME_LENGTH = 60;
+export const MAX_TRACK_COUNT = 20000;
+export const UNSAVABLE_SOURCE_TEXT = 'USB and CD tracks can’t go in playlists.';
+
+const SAVABLE_SOURCE_TYPES = ['networkServer', 'phone'];
+
+/** A change that a playlist rule rejects. `userMessage` explains the rule. */
+export class PlaylistRuleError extends Error {
+  constructor(code, message, userMessage) {
+    super(message);
+    this.name = 'PlaylistRuleError';
+    this.code = code;
+    this.userMessage = userMessage;
+  }
+}
+
+/** USB, CD and streaming tracks have no identity that outlasts the medium. */
+export function canSaveInPlaylist({ sourceType }) {
+  return SAVABLE_SOURCE_TYPES.includes(sourceType);
+}
+
+export function normalizeName(name) {
+  return name.normalize('NFC').replace(/\s+/g, ' ').trim();
+}
+
+/** Counts code points, so that an emoji is one character. */
+export function countNameCharacters(name) {
+  return Array.from(normalizeName(name)).length;
+}
+
+/** Cuts a name from a file to `MAX_NAME_LENGTH`. */
+export function truncateName(name) {
+  const characters = Array.from(normalizeName(name));
+  return characters.slice(0, MAX_NAME_LENGTH).join('').trim();
+}
+
+/** Returns the user's sentence for an invalid `name`, or null. */
+export function validateName(name) {
+  const characterCount = countNameCharacters(name);
+  if (characterCount === 0) {
+    return 'Enter a name.';
+  }
+  return characterCount > MAX_NAME_LENGTH
+    ? `Use ${MAX_NAME_LENGTH} characters or fewer. This name has ${characterCount}.`
+    : null;
+}
+
+export function assertValidName(name) {
+  const userMessage = validateName(name);
+  if (userMessage) {
+    throw new PlaylistRuleError(
+      'invalidName',
+      `name must have 1 to ${MAX_NAME_LENGTH} characters`,
+      userMessage,
+    );
+  }
+}
+
+export function assertTracksFit(tracks, currentTrackCount) {
+  const unsavableTrack = tracks.find(track => !canSaveInPlaylist(track));
+  if (unsavableTrack) {
+    throw new PlaylistRuleError(
+      'unsavableSource',
+      `sourceType=${unsavableTrack.sourceType} cannot be saved in a playlist`,
+      UNSAVABLE_SOURCE_TEXT,
+    );
+  }
+  const trackCount = currentTrackCount + tracks.length;
+  if (trackCount > MAX_TRACK_COUNT) {
+    throw new PlaylistRuleError(
+      'tooManyTracks',
+      `trackCount=${trackCount} exceeds ${MAX_TRACK_COUNT}`,
+      'A playlist holds up to 20,000 tracks. Nothing was added.',
+    );
+  }
+}

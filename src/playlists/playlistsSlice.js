@@ -1,0 +1,106 @@
+import { createSlice, original } from '@reduxjs/toolkit';
+
+// Replaces the array instead of editing its draft, which would create a proxy
+// for each of up to 20,000 entries.
+function updateEntries(state, playlistId, update) {
+  const contents = state.contentsById[playlistId];
+  if (contents) {
+    contents.entries = Object.freeze(update([...original(contents).entries]));
+  }
+}
+
+function addPlaylists(state, playlists) {
+  for (const playlist of playlists) {
+    state.playlistsById[playlist.id] = playlist;
+  }
+}
+
+const playlistsSlice = createSlice({
+  name: 'playlists',
+  initialState: {
+    /** @type {'loading'|'ready'|'newerVersion'|'unreadable'} */
+    status: 'loading',
+    playlistsById: {},
+    /** `{entries, status: 'loading'|'ready'|'failed'}` of each open playlist. */
+    contentsById: {},
+  },
+  reducers: {
+    playlistsLoaded(state, { payload: playlists }) {
+      state.status = 'ready';
+      state.playlistsById = {};
+      addPlaylists(state, playlists);
+    },
+    playlistsLoadFailed(state, { payload: status }) {
+      state.status = status;
+    },
+    playlistsChanged(state, { payload: playlists }) {
+      addPlaylists(state, playlists);
+    },
+    playlistDeleted(state, { payload: playlistId }) {
+      delete state.playlistsById[playlistId];
+    },
+    playlistOpened(state, { payload: playlistId }) {
+      state.contentsById[playlistId] = { entries: [], status: 'loading' };
+    },
+    playlistClosed(state, { payload: playlistId }) {
+      delete state.contentsById[playlistId];
+    },
+    entriesLoaded(state, { payload: { playlistId, entries, status } }) {
+      if (state.contentsById[playlistId]) {
+        state.contentsById[playlistId] = {
+          entries: Object.freeze(entries),
+          status,
+        };
+      }
+    },
+    entriesInserted(state, { payload: { playlistId, index, entries } }) {
+      updateEntries(state, playlistId, current =>
+        current.slice(0, index).concat(entries, current.slice(index)),
+      );
+    },
+    entryMoved(state, { payload: { playlistId, entryId, toIndex } }) {
+      updateEntries(state, playlistId, entries => {
+        const fromIndex = entries.findIndex(entry => entry.id === entryId);
+        if (fromIndex >= 0) {
+          const [entry] = entries.splice(fromIndex, 1);
+          entries.splice(Math.max(0, toIndex), 0, entry);
+        }
+        return entries;
+      });
+    },
+    entryRemoved(state, { payload: { playlistId, entryId } }) {
+      updateEntries(state, playlistId, entries =>
+        entries.filter(entry => entry.id !== entryId),
+      );
+    },
+    entriesUpdated(state, { payload: updatedEntries }) {
+      const updatesById = new Map(
+        updatedEntries.map(({ id, track, resolutionStatus }) => [
+          id,
+          { id, track, resolutionStatus },
+        ]),
+      );
+      const playlistIds = updatedEntries.map(entry => entry.playlistId);
+      for (const playlistId of new Set(playlistIds)) {
+        updateEntries(state, playlistId, entries =>
+          entries.map(entry => updatesById.get(entry.id) ?? entry),
+        );
+      }
+    },
+  },
+});
+
+export const {
+  playlistsLoaded,
+  playlistsLoadFailed,
+  playlistsChanged,
+  playlistDeleted,
+  playlistOpened,
+  playlistClosed,
+  entriesLoaded,
+  entriesInserted,
+  entryMoved,
+  entryRemoved,
+  entriesUpdated,
+} = playlistsSlice.actions;
+export const playlistsReducer = playlistsSlice.reducer;
