@@ -1,1 +1,7 @@
-export const playlistsRoutes = {};
+import { PlaylistDetailScreen } from './PlaylistDetailScreen';
+import { PlaylistsScreen } from './PlaylistsScreen';
+
+export const playlistsRoutes = {
+  Playlists: PlaylistsScreen,
+  PlaylistDetail: PlaylistDetailScreen,
+};

@@ -1,0 +1,28 @@
+import { Artwork } from '../../components/media/Artwork';
+import { MediaSheetHeader } from '../../components/media/MediaSheetHeader';
+import {
+  formatAudioFormat,
+  formatDuration,
+  joinDetails,
+} from '../../lib/formatting';
+
+export function EntrySheetHeader({ track }) {
+  return (
+    <MediaSheetHeader
+      art={
+        <Artwork
+          uri={track.thumbnailUrl}
+          title={track.album ?? track.title}
+          size={56}
+        />
+      }
+      title={track.title}
+      subtitle={joinDetails(
+        track.artist,
+        track.album,
+        formatDuration(track.durationSec),
+        formatAudioFormat(track),
+      )}
+    />
+  );
+}

@@ -1,0 +1,40 @@
+import { useEffect } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { selectMediaServers } from '../../devices/deviceSelectors';
+import { openPlaylist } from '../../playlists/entryThunks';
+import { selectPlaylistContents } from '../../playlists/playlistSelectors';
+import { playlistClosed } from '../../playlists/playlistsSlice';
+import { checkPlaylist } from '../../playlists/snapshotThunks';
+
+const selectOnlineServerCount = state =>
+  selectMediaServers(state).filter(server => server.online).length;
+
+/**
+ * Returns `{entries, status}` of a playlist while the caller is mounted. Checks
+ * its entries once they are loaded, and again when a server comes or goes.
+ */
+export function useOpenPlaylist(playlistId) {
+  const dispatch = useDispatch();
+  const contents = useSelector(state =>
+    selectPlaylistContents(state, playlistId),
+  );
+  const onlineServerCount = useSelector(selectOnlineServerCount);
+  const isLoaded = contents.status === 'ready';
+
+  useEffect(() => {
+    dispatch(openPlaylist(playlistId));
+    return () => {
+      dispatch(playlistClosed(playlistId));
+    };
+  }, [dispatch, playlistId]);
+
+  useEffect(() => {
+    const controller = new AbortController();
+    if (isLoaded) {
+      dispatch(checkPlaylist(playlistId, { signal: controller.signal }));
+    }
+    return () => controller.abort();
+  }, [dispatch, isLoaded, onlineServerCount, playlistId]);
+
+  return contents;
+}
