@@ -1,0 +1,185 @@
+import { devicePreferencesChanged } from '../../devices/deviceActions';
+import { PHONE_DEVICE_ID } from '../../devices/phoneDevice';
+import { queueEnded, trackStarted } from '../playbackActions';
+import { playbackUpdated } from '../playbackSlice';
+import { getSuccessorEntry } from '../queue/playOrder';
+import { findEntry } from '../queue/queueModel';
+import { entrySelected } from '../queue/queueSlice';
+import { stopSession } from './loadEntry';
+import {
+  reportGaplessFallback,
+  reportMissedAdvance,
+  reportSkippedEntries,
+} from './playbackMessages';
+import { cueAt, getPlayerEntry, getQueue, listQueuedItems } from './runtime';
+import {
+  applyObservation,
+  createDeviceItem,
+  createSession,
+  getOvershootSec,
+  includesUri,
+  isNearEnd,
+  isSelfAdvancing,
+  matchesItem,
+} from './session';
+import { startPlayback } from './startPlayback';
+import { MAX_OVERDUE_SEC } from './timeouts';
+import { getUpcomingEntry, stopsAtTrackEnd } from './upcomingEntry';
+
+const MIN_PRELOAD_LEAD_MS = 2000;
+const MAX_CARRIED_OVERSHOOT_SEC = 3;
+
+/** Records that the current entry really plays. */
+export function confirmTrack(player) {
+  const { runtime, dispatch, deviceId } = player;
+  const entry = getPlayerEntry(player);
+  if (runtime.missedEntryId === entry.id) {
+    // The track is playable, so it was the device that failed to advance.
+    const preferences = { isGaplessEnabled: false };
+    dispatch(devicePreferencesChanged({ deviceId, preferences }));
+    reportGaplessFallback(player);
+  }
+  runtime.missedEntryId = null;
+  runtime.failures = null;
+  dispatch(trackStarted({ track: entry.track }));
+}
+
+/** Opens a session for an `item` that the device is already playing. */
+export function adoptItem(player, item, observation) {
+  const { runtime } = player;
+  const { atMs, nextUri } = observation;
+  const previous = runtime.session;
+  const overshootSec =
+    (previous && getOvershootSec(previous, atMs)) ?? Infinity;
+  // Around the change, a device may still report the previous track's position.
+  const isJustChanged = Math.abs(overshootSec) <= MAX_CARRIED_OVERSHOOT_SEC;
+  player.dispatch(entrySelected(item.entryId));
+  const { sourceType } = getPlayerEntry(player).track;
+  const session = createSession(item, sourceType, atMs, {
+    status: 'playing',
+    hasPlayed: true,
+    ...(isJustChanged ? { positionSec: overshootSec } : { settleUntilMs: 0 }),
+  });
+  Object.assign(runtime, {
+    session: applyObservation(session, observation),
+    inputSourceType: sourceType,
+    preload: null,
+    replacedItems: [],
+    isNextUriEmpty: nextUri === null,
+    retriedEntryId: null,
+    external: null,
+    isSuspended: false,
+    hasError: false,
+    deferredStartUntilMs: null,
+  });
+}
+
+/** Finds the queued track that a disc or USB player has reached by itself. */
+function findSelfAdvancedEntry(player, session, observation) {
+  const { entries, currentIndex, repeat } = getQueue(player);
+  if (repeat === 'one' || stopsAtTrackEnd(player)) {
+    return null;
+  }
+  const isLate = getOvershootSec(session, observation.atMs) > MAX_OVERDUE_SEC;
+  const candidates = entries.slice(
+    currentIndex + 1,
+    isLate ? entries.length : currentIndex + 2,
+  );
+  for (const entry of candidates) {
+    if (entry.track.sourceType !== session.sourceType) {
+      return null;
+    }
+    if (includesUri([entry.track.uri ?? ''], observation.uri)) {
+      return entry;
+    }
+  }
+  return null;
+}
+
+function wasPreloadedInTime({ preload }, nowMs) {
+  return (
+    preload?.isAcknowledged && nowMs - preload.sentAtMs >= MIN_PRELOAD_LEAD_MS
+  );
+}
+
+async function stopAtEntry(player, entry, isStillPlaying) {
+  player.dispatch(entrySelected(entry.id));
+  player.runtime.cue = { entryId: entry.id, positionSec: 0 };
+  if (isStillPlaying) {
+    await stopSession(player);
+  }
+  player.runtime.session = null;
+}
+
+/** Moves on after the current entry, or `verdict.item`, has played to its end. */
+export async function finishTrack(player, verdict, observation, signal) {
+  const { runtime, dispatch } = player;
+  const { session } = runtime;
+  const { item, overdueSec, isStillPlaying, hasMissedUpcoming } = verdict;
+  if (isSelfAdvancing(session.sourceType) && isStillPlaying) {
+    const entry = findSelfAdvancedEntry(player, session, observation);
+    if (entry && !matchesItem(session, observation)) {
+      adoptItem(player, createDeviceItem(entry.id, entry.track), observation);
+      return;
+    }
+  }
+  if (item) {
+    dispatch(entrySelected(item.entryId));
+    runtime.preload = null;
+  }
+  runtime.retriedEntryId = null;
+  const queue = getQueue(player);
+  const successor = getSuccessorEntry(queue);
+  if (stopsAtTrackEnd(player)) {
+    dispatch(playbackUpdated({ sleepTimer: null }));
+    await stopAtEntry(player, successor ?? queue.entries[0], isStillPlaying);
+  } else if (successor === null) {
+    await stopAtEntry(player, queue.entries[0], isStillPlaying);
+    dispatch(queueEnded());
+  } else if (
+    !isStillPlaying &&
+    (overdueSec > MAX_OVERDUE_SEC || session.isRestored)
+  ) {
+    dispatch(entrySelected(successor.id));
+    cueAt(player, 0);
+    reportMissedAdvance(player);
+  } else {
+    const hasMissedPreload =
+      hasMissedUpcoming &&
+      player.deviceId !== PHONE_DEVICE_ID &&
+      wasPreloadedInTime(runtime, observation.atMs);
+    runtime.missedEntryId = hasMissedPreload ? runtime.preload.entryId : null;
+    dispatch(entrySelected(successor.id));
+    await startPlayback(player, { isAutomatic: true }, signal);
+  }
+}
+
+/**
+ * Follows the device to `item`, unless an edit just before the change has made
+ * another entry the next one.
+ */
+export async function followDevice(player, item, observation, signal) {
+  const { runtime } = player;
+  const { entry, skippedEntries } = getUpcomingEntry(player);
+  const [deviceSuccessor] = listQueuedItems(runtime).upcoming;
+  const wasSuccessor = [deviceSuccessor, ...runtime.replacedItems].some(
+    successor => successor && matchesItem(successor, observation),
+  );
+  const isOutdated =
+    entry?.id !== item.entryId &&
+    wasSuccessor &&
+    (item.deviceEntryId === null ||
+      isNearEnd(runtime.session, observation.atMs));
+  if (isOutdated || !findEntry(getQueue(player), item.entryId)) {
+    const verdict = { item: null, overdueSec: 0, isStillPlaying: true };
+    await finishTrack(player, verdict, observation, signal);
+    return;
+  }
+  if (entry?.id === item.entryId) {
+    reportSkippedEntries(
+      player,
+      skippedEntries.map(skippedEntry => ({ entry: skippedEntry })),
+    );
+  }
+  adoptItem(player, item, observation);
+}

@@ -1,0 +1,151 @@
+import { classifyStop } from './classifyStop';
+import {
+  estimatePositionSec,
+  getDurationSec,
+  getOvershootSec,
+  includesUri,
+  isNearEnd,
+  isSelfAdvancing,
+  matchesItem,
+} from './session';
+import { STALL_TIMEOUT_MS, hasStartTimedOut } from './timeouts';
+
+/**
+ * What the device holds beside the current track.
+ *
+ * @typedef {object} QueuedItems
+ * @property {import('./session').DeviceItem[]} upcoming What it plays next, in order.
+ * @property {import('./session').DeviceItem[]} others Earlier and replaced items.
+ */
+
+/**
+ * @typedef {object} Verdict
+ * @property {'waiting'|'continuing'|'unconfirmed'|'advanced'|'ended'|'interrupted'|'failed'|'takenOver'} type
+ * @property {?import('./session').DeviceItem} [item] The item that the device
+ *   moved to, last played ('ended') or stopped in ('interrupted').
+ * @property {number} [overdueSec] How long the device has been silent.
+ * @property {boolean} [isStillPlaying] The device has not stopped by itself.
+ * @property {boolean} [hasMissedUpcoming] It stopped instead of advancing.
+ */
+
+const OVERRUN_SEC = 3;
+const ESTIMATED_OVERRUN_SEC = 10;
+const CONFIRMATION_TIMEOUT_MS = 4000;
+const RESTART_DETECTION_WINDOW_MS = 6000;
+const MIN_RESTART_JUMP_SEC = 3;
+
+function hasForeignNextUri({ nextUri }, items) {
+  return (
+    Boolean(nextUri) && !items.some(item => includesUri(item.uris, nextUri))
+  );
+}
+
+function classifyOtherTrack(session, observation, items) {
+  const { atMs, uri, nextUri } = observation;
+  if (!session.hasPlayed && includesUri(session.staleUris, uri)) {
+    return { type: hasStartTimedOut(session, atMs) ? 'failed' : 'waiting' };
+  }
+  const item = items.find(candidate => matchesItem(candidate, observation));
+  if (item) {
+    // Advancing consumes the next URI. One that is still set in mid-track
+    // means that another controller loaded the same track.
+    const isTakenOver =
+      hasForeignNextUri(observation, items) ||
+      (Boolean(nextUri) && !isNearEnd(session, atMs));
+    return isTakenOver ? { type: 'takenOver' } : { type: 'advanced', item };
+  }
+  if (isSelfAdvancing(session.sourceType) && isNearEnd(session, atMs)) {
+    return { type: 'ended', item: null, overdueSec: 0, isStillPlaying: true };
+  }
+  return { type: 'takenOver' };
+}
+
+/** Another controller that loads the same track shows only as a jump to its start. */
+function hasRestarted(session, { status, positionSec, atMs }) {
+  const elapsedMs = atMs - session.observedAtMs;
+  return (
+    status === 'playing' &&
+    session.deviceEntryId === null &&
+    session.isConfirmed &&
+    atMs >= session.settleUntilMs &&
+    elapsedMs <= RESTART_DETECTION_WINDOW_MS &&
+    positionSec > 0 &&
+    positionSec < session.reportedPositionSec &&
+    positionSec <= elapsedMs / 1000 + 1 &&
+    estimatePositionSec(session, atMs) - positionSec > MIN_RESTART_JUMP_SEC
+  );
+}
+
+/** Needs the device's own duration: wrong metadata must not cut a track short. */
+function hasOverrun(session, { status, positionSec, durationSec, atMs }) {
+  if (status !== 'playing' || !durationSec || atMs < session.settleUntilMs) {
+    return false;
+  }
+  const endSec = Math.max(durationSec, getDurationSec(session) ?? 0);
+  const estimateSec = estimatePositionSec(session, atMs);
+  if (!positionSec) {
+    return (
+      !session.reportedPositionSec &&
+      estimateSec > endSec + ESTIMATED_OVERRUN_SEC
+    );
+  }
+  const isStuckAtEnd =
+    positionSec === session.reportedPositionSec && positionSec >= endSec - 1;
+  return (
+    session.isConfirmed &&
+    (isStuckAtEnd ? estimateSec : positionSec) >= endSec + OVERRUN_SEC
+  );
+}
+
+function classifyCurrentTrack(session, observation, items) {
+  const { status, positionSec, atMs } = observation;
+  if (
+    hasRestarted(session, observation) ||
+    (session.hasPlayed && hasForeignNextUri(observation, [session, ...items]))
+  ) {
+    return { type: 'takenOver' };
+  }
+  if (hasOverrun(session, observation)) {
+    return { type: 'ended', item: null, overdueSec: 0, isStillPlaying: true };
+  }
+  const isFrozen =
+    status === session.status &&
+    status !== 'paused' &&
+    positionSec === session.reportedPositionSec;
+  const frozenMs = isFrozen ? atMs - session.progressAtMs : 0;
+  const reportsNoPosition =
+    status === 'playing' && session.isConfirmed && !positionSec;
+  if (frozenMs > STALL_TIMEOUT_MS && !reportsNoPosition) {
+    const hasEnded = session.isConfirmed && getOvershootSec(session, atMs) > 0;
+    return hasEnded
+      ? { type: 'ended', item: null, overdueSec: 0, isStillPlaying: true }
+      : { type: 'failed' };
+  }
+  const isUnconfirmed =
+    status === 'playing' &&
+    !session.isConfirmed &&
+    frozenMs > CONFIRMATION_TIMEOUT_MS;
+  return { type: isUnconfirmed ? 'unconfirmed' : 'continuing' };
+}
+
+/**
+ * Decides what `observation` means for `session`.
+ *
+ * @param {import('./session').Session} session
+ * @param {import('./session').Observation} observation
+ * @param {QueuedItems} queuedItems
+ * @returns {Verdict}
+ */
+export function classifyObservation(session, observation, queuedItems) {
+  if (observation.status === 'error') {
+    return { type: 'failed' };
+  }
+  if (observation.status === 'stopped') {
+    return classifyStop(session, observation, queuedItems);
+  }
+  const items = [...queuedItems.upcoming, ...queuedItems.others];
+  const isUnidentified = !observation.uri && !observation.deviceEntryId;
+  return isUnidentified || matchesItem(session, observation)
+    ? classifyCurrentTrack(session, observation, items)
+    : classifyOtherTrack(session, observation, items);
+}

@@ -1,0 +1,73 @@
+import { createSerialQueue } from '../../lib/async';
+
+/** Settles like `promise`, or rejects with code 'aborted' once `signal` aborts. */
+export function raceWithSignal(promise, signal) {
+  return new Promise((resolve, reject) => {
+    const rejectAsAborted = () =>
+      reject(
+        Object.assign(new Error('The playback task was superseded'), {
+          code: 'aborted',
+        }),
+      );
+    if (signal.aborted) {
+      rejectAsAborted();
+    }
+    signal.addEventListener('abort', rejectAsAborted);
+    Promise.resolve(promise)
+      .then(resolve, reject)
+      .then(() => signal.removeEventListener('abort', rejectAsAborted));
+  });
+}
+
+/**
+ * Runs commands and polls one at a time, so that no response is applied to a
+ * state that is newer than its request.
+ *
+ * @param {() => void} onSettled Called after each task.
+ */
+export function createTaskQueue(onSettled) {
+  const runSerially = createSerialQueue();
+  let abortController = new AbortController();
+  let waitingCount = 0;
+  let isClosed = false;
+
+  /**
+   * Runs `task(signal)` after the earlier tasks. Resolves with undefined if it
+   * is superseded.
+   */
+  function run(task) {
+    const { signal } = abortController;
+    waitingCount += 1;
+    return runSerially(async () => {
+      waitingCount -= 1;
+      if (signal.aborted) {
+        return undefined;
+      }
+      try {
+        return await task(signal);
+      } catch (error) {
+        if (error.code !== 'aborted') {
+          throw error;
+        }
+        return undefined;
+      } finally {
+        onSettled();
+      }
+    });
+  }
+
+  /** Aborts the running task and drops the waiting ones. */
+  function supersede() {
+    abortController.abort();
+    if (!isClosed) {
+      abortController = new AbortController();
+    }
+  }
+
+  function close() {
+    isClosed = true;
+    supersede();
+  }
+
+  return { run, supersede, close, hasWaitingTasks: () => waitingCount > 0 };
+}

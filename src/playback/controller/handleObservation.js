@@ -1,0 +1,214 @@
+import { selectCanContinuePlayback } from '../../devices/deviceSelectors';
+import { mergeDeviceChanges } from '../deviceQueue/mergeDeviceChanges';
+import { findEntry } from '../queue/queueModel';
+import { entrySelected } from '../queue/queueSlice';
+import {
+  adoptItem,
+  confirmTrack,
+  finishTrack,
+  followDevice,
+} from './advanceQueue';
+import { isDeviceStillOurs } from './claimDevice';
+import { classifyObservation } from './classifyObservation';
+import { raceWithSignal } from './createTaskQueue';
+import { reportInterruption, reportMissedAdvance } from './playbackMessages';
+import { probeTrack } from './probeTrack';
+import {
+  cueAt,
+  getPlayerEntry,
+  getQueue,
+  getQueuePositionSec,
+  listQueuedItems,
+} from './runtime';
+import { applyObservation, includesUri, matchesItem } from './session';
+import { handleTrackFailure, startPlayback } from './startPlayback';
+import { MAX_OVERDUE_SEC } from './timeouts';
+import { sendPendingCommands } from './transportCommands';
+
+// A device may acknowledge Stop before it has stopped.
+const STOP_SETTLE_MS = 1500;
+
+const getLastPositionSec = player =>
+  getQueuePositionSec(player, player.runtime.session.measuredAtMs);
+
+function showExternalPlayback(player, observation) {
+  const isStopped = ['stopped', 'error'].includes(observation.status);
+  player.runtime.external = isStopped ? null : observation;
+  if (!isStopped) {
+    player.runtime.isSuspended = getPlayerEntry(player) !== null;
+    player.runtime.hasError = false;
+    player.runtime.deferredStartUntilMs = null;
+  }
+}
+
+function interruptSession(player, item) {
+  const wasPaused = player.runtime.session.status === 'paused';
+  const positionSec = item ? 0 : getLastPositionSec(player);
+  if (item) {
+    player.dispatch(entrySelected(item.entryId));
+  }
+  cueAt(player, positionSec);
+  if (!wasPaused) {
+    reportInterruption(player);
+  }
+}
+
+async function handleIdleObservation(player, observation, signal) {
+  const { runtime } = player;
+  const isStopped = observation.status === 'stopped';
+  if (!isStopped && observation.atMs - runtime.commandedAtMs < STOP_SETTLE_MS) {
+    return;
+  }
+  const item = runtime.mirror.find(candidate =>
+    matchesItem(candidate, observation),
+  );
+  const canAdoptItem =
+    !isStopped &&
+    item &&
+    runtime.deferredStartUntilMs === null &&
+    findEntry(getQueue(player), item.entryId);
+  const isOursOrSilent =
+    isStopped || item || observation.uri === runtime.lastUri;
+  if (canAdoptItem) {
+    adoptItem(player, item, observation);
+  } else if (runtime.deferredStartUntilMs === null || !isOursOrSilent) {
+    showExternalPlayback(player, observation);
+  } else if (observation.atMs > runtime.deferredStartUntilMs) {
+    runtime.deferredStartUntilMs = null;
+    reportMissedAdvance(player);
+  } else {
+    const positionSec = getQueuePositionSec(player, observation.atMs);
+    await startPlayback(player, { positionSec, isAutomatic: true }, signal);
+  }
+}
+
+/** Some devices report a URI of their own for the track that they were given. */
+function learnUriAlias(player, observation) {
+  const { session } = player.runtime;
+  const isAlias =
+    !session.hasPlayed &&
+    observation.uri &&
+    observation.track?.title === getPlayerEntry(player).track.title &&
+    !includesUri([...session.uris, ...session.staleUris], observation.uri);
+  return isAlias
+    ? { ...session, uris: [...session.uris, observation.uri] }
+    : session;
+}
+
+function continueSession(player, observation, changes) {
+  const { runtime } = player;
+  const wasConfirmed = runtime.session.isConfirmed;
+  runtime.session = {
+    ...applyObservation(runtime.session, observation),
+    ...changes,
+  };
+  if (runtime.session.deviceEntryId !== null) {
+    runtime.replacedItems = [];
+  }
+  if (runtime.session.isConfirmed && !wasConfirmed) {
+    confirmTrack(player);
+  }
+  return sendPendingCommands(player);
+}
+
+function waitForNextObservation({ runtime }, { atMs }) {
+  const { session } = runtime;
+  runtime.session = session.hasPlayed
+    ? { ...session, stoppedAtMs: session.stoppedAtMs ?? atMs }
+    : { ...session, observedAtMs: atMs, wasUnreachable: false };
+}
+
+async function handleFailure(player, observation, signal) {
+  const { session } = player.runtime;
+  const isOverdue =
+    session.isRestored ||
+    observation.atMs - session.observedAtMs > MAX_OVERDUE_SEC * 1000;
+  const positionSec =
+    session.pendingSeekSec ??
+    (session.isConfirmed ? getLastPositionSec(player) : 0);
+  if (isOverdue || session.isPausePending) {
+    cueAt(player, positionSec);
+    reportInterruption(player);
+  } else {
+    await handleTrackFailure(player, positionSec, signal);
+  }
+}
+
+/** A position that never moves is a quirk of some devices, and a failure on others. */
+async function handleUnconfirmedTrack(player, observation, signal) {
+  const result = await raceWithSignal(probeTrack(player), signal);
+  const isFrozenAtZero = !observation.positionSec;
+  if (result === 'missing') {
+    await handleFailure(player, observation, signal);
+  } else {
+    const isConfirmed = result === 'available' && isFrozenAtZero;
+    await continueSession(player, observation, { isConfirmed });
+  }
+}
+
+async function applyVerdict(player, verdict, observation, signal) {
+  const { runtime } = player;
+  const hasCompleted = verdict.type === 'ended' || verdict.type === 'advanced';
+  if (hasCompleted && !runtime.session.isConfirmed) {
+    confirmTrack(player);
+  }
+  switch (verdict.type) {
+    case 'waiting':
+      return waitForNextObservation(player, observation);
+    case 'continuing':
+      return continueSession(player, observation);
+    case 'unconfirmed':
+      return handleUnconfirmedTrack(player, observation, signal);
+    case 'advanced':
+      return followDevice(player, verdict.item, observation, signal);
+    case 'ended':
+      return finishTrack(player, verdict, observation, signal);
+    case 'interrupted':
+      return interruptSession(player, verdict.item);
+    case 'failed':
+      return handleFailure(player, observation, signal);
+    default:
+      cueAt(player, getLastPositionSec(player));
+      runtime.isSuspended = true;
+      return showExternalPlayback(player, observation);
+  }
+}
+
+/** Ends the session if the device has gone to standby or to another input. */
+export async function releaseLostDevice(player, signal) {
+  const sourceType = player.runtime.session?.sourceType;
+  const isLost =
+    sourceType &&
+    !selectCanContinuePlayback(player.getState(), sourceType) &&
+    !(await raceWithSignal(isDeviceStillOurs(player, sourceType), signal));
+  if (isLost) {
+    cueAt(player, getLastPositionSec(player));
+  }
+}
+
+/** Reconciles the queue and the session with what the device reports. */
+export async function handleObservation(player, observation, signal) {
+  const { runtime } = player;
+  if (observation.deviceEntryIds) {
+    await mergeDeviceChanges(player, observation, signal);
+  }
+  if (
+    runtime.session &&
+    runtime.session.entryId !== getPlayerEntry(player)?.id
+  ) {
+    runtime.session = null;
+  }
+  if (runtime.session === null) {
+    await handleIdleObservation(player, observation, signal);
+    runtime.lastUri = observation.uri;
+  } else {
+    runtime.session = learnUriAlias(player, observation);
+    const verdict = classifyObservation(
+      runtime.session,
+      observation,
+      listQueuedItems(runtime),
+    );
+    runtime.lastUri = observation.uri;
+    await applyVerdict(player, verdict, observation, signal);
+  }
+}

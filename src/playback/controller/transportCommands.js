@@ -1,0 +1,137 @@
+import { claimDevice } from './claimDevice';
+import { raceWithSignal } from './createTaskQueue';
+import { getObservedSourceType, requireOutput } from './outputs';
+import { reportDeviceError } from './playbackMessages';
+import {
+  cueAt,
+  getActiveSession,
+  getPlayerEntry,
+  getQueuePositionSec,
+} from './runtime';
+import { applyCommand, getDurationSec } from './session';
+import { startPlayback } from './startPlayback';
+
+// A seek to the very end makes some devices stop with an error.
+const MIN_SEEK_REMAINDER_SEC = 1;
+
+const getObservedOutput = player =>
+  requireOutput(player, getObservedSourceType(player));
+
+/** Sends `request(output)` and resolves with whether it succeeded. A failure is shown. */
+async function sendCommand(player, request) {
+  try {
+    await request(getObservedOutput(player));
+    return true;
+  } catch (error) {
+    reportDeviceError(player, error);
+    return false;
+  }
+}
+
+async function sendSessionCommand(player, request, changes) {
+  if (await sendCommand(player, request)) {
+    const { runtime } = player;
+    runtime.session = applyCommand(runtime.session, Date.now(), changes);
+  }
+}
+
+async function sendExternalCommand(player, request, changes) {
+  if (await sendCommand(player, request)) {
+    const { runtime } = player;
+    runtime.external = { ...runtime.external, ...changes, atMs: Date.now() };
+  }
+}
+
+/** Devices refuse Seek and Pause until they play, so both wait in the session. */
+export async function sendPendingCommands(player) {
+  const { runtime } = player;
+  const { status, pendingSeekSec, isPausePending } = runtime.session;
+  if (status === 'transitioning') {
+    return;
+  }
+  runtime.session = {
+    ...runtime.session,
+    pendingSeekSec: null,
+    isPausePending: false,
+  };
+  if (pendingSeekSec !== null && getObservedOutput(player).seek) {
+    await sendSessionCommand(player, output => output.seek(pendingSeekSec), {
+      positionSec: pendingSeekSec,
+    });
+  }
+  if (isPausePending && status === 'playing') {
+    await sendSessionCommand(player, output => output.pause(), {
+      status: 'paused',
+    });
+  }
+}
+
+export async function pausePlayback(player) {
+  const { runtime } = player;
+  if (runtime.session) {
+    runtime.session = { ...runtime.session, isPausePending: true };
+    await sendPendingCommands(player);
+  } else if (runtime.external) {
+    await sendExternalCommand(player, output => output.pause(), {
+      status: 'paused',
+    });
+  } else {
+    runtime.deferredStartUntilMs = null;
+  }
+}
+
+/** Resumes what is paused, or starts the queue where it was left. */
+export async function resumePlayback(player, signal) {
+  const { runtime } = player;
+  const session = getActiveSession(player);
+  if (runtime.external) {
+    await sendExternalCommand(player, output => output.play(), {
+      status: 'playing',
+    });
+  } else if (session === null) {
+    player.preparer.forgetOfflineServers();
+    const positionSec = getQueuePositionSec(player, Date.now());
+    await startPlayback(player, { positionSec }, signal);
+  } else if (session.status !== 'paused') {
+    runtime.session = { ...session, isPausePending: false };
+  } else if (
+    await raceWithSignal(claimDevice(player, session.sourceType, false), signal)
+  ) {
+    await sendSessionCommand(player, output => output.play(), {
+      status: 'playing',
+    });
+  }
+}
+
+/** Does nothing if the entry `entryId` has ended since the user's gesture. */
+export async function seekPlayback(player, entryId, requestedSec) {
+  const { runtime } = player;
+  const entry = getPlayerEntry(player);
+  const durationSec = runtime.session
+    ? getDurationSec(runtime.session)
+    : (runtime.external ?? entry?.track)?.durationSec;
+  const positionSec = Math.floor(
+    Math.max(
+      0,
+      Math.min(
+        requestedSec,
+        (durationSec ?? Infinity) - MIN_SEEK_REMAINDER_SEC,
+      ),
+    ),
+  );
+  if (runtime.external) {
+    await sendExternalCommand(player, output => output.seek?.(positionSec), {
+      positionSec,
+    });
+  } else if (entry?.id === entryId && runtime.session) {
+    runtime.session = { ...runtime.session, pendingSeekSec: positionSec };
+    await sendPendingCommands(player);
+  } else if (entry?.id === entryId) {
+    cueAt(player, positionSec);
+  }
+}
+
+/** `methodName` is 'skipNext' or 'skipPrevious'. */
+export async function skipExternalTrack(player, methodName) {
+  await sendCommand(player, output => output[methodName]?.());
+}

@@ -1,0 +1,120 @@
+import { deviceConnected, deviceDisconnected } from '../devices/deviceActions';
+import {
+  selectActiveDeviceId,
+  selectActiveDevicePreferences,
+  selectActiveDeviceStatus,
+  selectIsAppActive,
+  selectMediaServers,
+} from '../devices/deviceSelectors';
+import { libraryChanged } from '../library/libraryActions';
+import { createPlaybackController } from './controller/createPlaybackController';
+import { startPlaybackPersistence } from './playbackPersistence';
+import {
+  selectIsNowPlayingVisible,
+  selectQueue,
+  selectSleepTimer,
+} from './playbackSelectors';
+import { playbackReducer } from './playbackSlice';
+import { queueReducer } from './queue/queueSlice';
+
+const whenChanged =
+  (...selectors) =>
+  (action, state, previousState) =>
+    selectors.some(select => select(state) !== select(previousState));
+
+function followDevice({ getState, services, startListening }) {
+  const { playbackController } = services;
+  const { getPlayer } = playbackController;
+
+  startListening({
+    predicate: whenChanged(selectActiveDeviceId),
+    effect: () =>
+      playbackController.attachDevice(
+        selectActiveDeviceId(getState()),
+        playbackController.getPositionSec(),
+      ),
+  });
+  startListening({
+    predicate: action =>
+      (deviceConnected.match(action) || deviceDisconnected.match(action)) &&
+      action.payload.deviceId === getPlayer().deviceId,
+    effect: () => {
+      getPlayer().runtime.isMirrorVerified = false;
+      getPlayer().publish();
+      getPlayer().poller.refreshNow();
+    },
+  });
+  startListening({
+    predicate: whenChanged(selectIsAppActive),
+    effect: () => getPlayer().poller.refreshNow(),
+  });
+  startListening({
+    predicate: whenChanged(selectIsNowPlayingVisible),
+    effect: () => getPlayer().poller.reschedule(),
+  });
+  startListening({
+    predicate: whenChanged(
+      state => selectActiveDeviceStatus(state).power,
+      state => selectActiveDeviceStatus(state).activeInputId,
+    ),
+    effect: () => getPlayer().poller.pollNow(),
+  });
+}
+
+function followQueue({ services, startListening }) {
+  const { getPlayer } = services.playbackController;
+
+  startListening({
+    predicate: whenChanged(
+      selectQueue,
+      selectSleepTimer,
+      state => selectActiveDevicePreferences(state).isGaplessEnabled,
+    ),
+    effect: async () => {
+      // The thunk that changed the queue may still issue a command.
+      await Promise.resolve();
+      getPlayer().publish();
+      await getPlayer().requestSync();
+    },
+  });
+  startListening({
+    actionCreator: libraryChanged,
+    effect: ({ payload }) =>
+      getPlayer().preparer.invalidateServer(payload.serverId ?? null),
+  });
+  startListening({
+    predicate: whenChanged(selectMediaServers),
+    effect: (action, { getState, getOriginalState }) => {
+      const previousServers = getOriginalState().mediaServers;
+      for (const { id, baseUrl, online } of selectMediaServers(getState())) {
+        const previous = previousServers[id] ?? { baseUrl, online };
+        if (previous.baseUrl !== baseUrl || (online && !previous.online)) {
+          getPlayer().preparer.invalidateServer(id);
+        }
+      }
+    },
+  });
+}
+
+export const playbackFeature = {
+  reducers: { queue: queueReducer, playback: playbackReducer },
+
+  createServices: context => ({
+    playbackController: createPlaybackController(context),
+  }),
+
+  start(context) {
+    const { playbackController } = context.services;
+    const { positionSec, saveNow } = startPlaybackPersistence(context);
+    playbackController.attachDevice(
+      selectActiveDeviceId(context.getState()),
+      positionSec,
+    );
+    followDevice(context);
+    followQueue(context);
+    return () => {
+      saveNow();
+      playbackController.stop();
+    };
+  },
+};
