@@ -27,8 +27,9 @@ export function hasCapability(device, capability) {
 }
 
 /** Returns the facts about `controls` that screens need without a request. */
-export function describeControls({ tone, settings, streaming }) {
+export function describeControls({ output, tone, settings, streaming }) {
   return {
+    canPreloadTrack: Boolean(output?.preloadTrack),
     toneBands: tone?.bands ?? [],
     maxNameBytes: settings?.maxNameBytes ?? null,
     canRenameDevice: Boolean(settings?.setDeviceName),

@@ -5,7 +5,8 @@ import { PHONE_DEVICE_ID } from './phoneDevice';
 
 /**
  * Some players announce a second, plain renderer beside the one that holds a
- * queue. The plain one is not gapless, so it is not offered.
+ * queue. The plain one is not gapless, so it is not offered. One computer can
+ * run unrelated renderers, so a shared address alone is not enough.
  */
 function isSecondaryRenderer(device, queueDevices) {
   return (
@@ -14,8 +15,8 @@ function isSecondaryRenderer(device, queueDevices) {
     queueDevices.some(
       other =>
         other.ipAddress === device.ipAddress &&
-        (other.manufacturer === device.manufacturer ||
-          device.name.startsWith(other.name)),
+        (device.name.startsWith(other.name) ||
+          (device.modelName !== null && device.modelName === other.modelName)),
     )
   );
 }

@@ -33,9 +33,7 @@ export const writeVolumeLevel = (deviceId, level) => (dispatch, getState) => {
     Math.min(Math.max(Math.round(level), 0), selectLimit(getState(), deviceId));
   return dispatch(
     writeVolume(deviceId, 'level', { level: getLimitedLevel() }, volume =>
-      volume.setLevel(getLimitedLevel(), {
-        maxLevel: selectLimit(getState(), deviceId),
-      }),
+      volume.setLevel(getLimitedLevel()),
     ),
   );
 };

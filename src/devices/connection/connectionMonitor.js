@@ -1,5 +1,5 @@
 import { sleep } from '../../lib/async';
-import { deviceConnected, pollFailed } from '../deviceActions';
+import { deviceConnected, pollFailed, pollSucceeded } from '../deviceActions';
 import {
   selectActiveDeviceId,
   selectDeviceStatus,
@@ -86,7 +86,10 @@ export function startConnectionMonitor(context) {
     actionCreator: pollFailed,
     effect: ({ payload: { deviceId } }) => {
       const { failedPollCount } = selectDeviceStatus(getState(), deviceId);
-      if (
+      if (services.deviceRegistry.getControls(deviceId)?.usb?.isListing?.()) {
+        // A device may answer nothing else while it lists a USB directory.
+        dispatch(pollSucceeded({ deviceId }));
+      } else if (
         failedPollCount >= MAX_FAILED_POLL_COUNT &&
         deviceId !== PHONE_DEVICE_ID
       ) {

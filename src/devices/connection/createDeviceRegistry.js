@@ -111,6 +111,11 @@ export function createDeviceRegistry({ dispatch, getState, services }) {
       hasCapability(device, 'serverTools')
     ) {
       const changes = describeControls(result.controls);
+      const previous = selectDeviceById(getState(), id);
+      if (previous?.friendlyName === device.friendlyName) {
+        // A rename through the device's settings need not reach its description.
+        device.name = previous.name;
+      }
       dispatch(deviceDescribed({ device }));
       dispatch(deviceStatusChanged({ deviceId: id, changes }));
       dispatch(deviceConnected({ deviceId: id }));

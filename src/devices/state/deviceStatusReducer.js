@@ -21,6 +21,7 @@ export const INITIAL_DEVICE_STATUS = Object.freeze({
   settings: null,
   roomTuning: null,
   streamingLinkStatus: 'unknown',
+  canPreloadTrack: false,
   toneBands: [],
   maxNameBytes: null,
   canRenameDevice: false,

@@ -1,1 +1,3 @@
-export const devicePickerRoutes = {};
+import { DevicePickerScreen } from './DevicePickerScreen';
+
+export const devicePickerRoutes = { DevicePicker: DevicePickerScreen };

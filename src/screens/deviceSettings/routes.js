@@ -1,1 +1,3 @@
-export const deviceSettingsRoutes = {};
+import { DeviceSettingsScreen } from './DeviceSettingsScreen';
+
+export const deviceSettingsRoutes = { DeviceSettings: DeviceSettingsScreen };

@@ -1,1 +1,3 @@
-export const toneRoutes = {};
+import { ToneScreen } from './ToneScreen';
+
+export const toneRoutes = { Tone: ToneScreen };

@@ -14,32 +14,35 @@ const COMMON_LOCATIONS = [
 
 const ADDRESS_PATTERN = /^((?:\d{1,3}\.){3}\d{1,3})(?::(\d{1,5}))?$/;
 
-function getAddressCandidates(host, port) {
-  const octets = host.split('.').map(Number);
-  if (octets.some(octet => octet > 255) || port === 0 || port > 65535) {
-    return [];
+function parseIpAddress(octetText, portText) {
+  const octets = octetText.split('.').map(Number);
+  const port = portText ? Number(portText) : null;
+  const isUnicast = octets[0] > 0 && octets[0] < 224;
+  if (!isUnicast || octets.some(octet => octet > 255) || port > 65535) {
+    return null;
   }
+  const host = octets.join('.');
   const urls = COMMON_LOCATIONS.map(
-    ([defaultPort, path]) =>
-      `http://${octets.join('.')}:${port ?? defaultPort}${path}`,
+    ([defaultPort, path]) => `http://${host}:${port ?? defaultPort}${path}`,
   );
-  return [...new Set(urls)];
+  return { host, urls: [...new Set(urls)] };
 }
 
 /**
- * Returns the description URLs to try for `text`: an IPv4 address with an
- * optional port, or a description URL. Empty if `text` is neither.
+ * Parses an IPv4 address with an optional port, or a description URL. Returns
+ * the description `urls` to try and, for an address, the `host` to search.
+ * Returns null if `text` is neither.
  */
-export function getDescriptionCandidates(text) {
+export function parseDeviceAddress(text) {
   const trimmedText = text.trim();
-  const [, host, port] =
+  const [, octetText, portText] =
     ADDRESS_PATTERN.exec(trimmedText.replace(/^http:\/\/|\/$/gi, '')) ?? [];
-  if (host) {
-    return getAddressCandidates(host, port ? Number(port) : null);
+  if (octetText) {
+    return parseIpAddress(octetText, portText);
   }
   const hasPathWithoutScheme = /^[\w.-]+(:\d+)?\/\w/.test(trimmedText);
   const url = parseHttpUrl(
     hasPathWithoutScheme ? `http://${trimmedText}` : trimmedText,
   );
-  return url ? [url.href] : [];
+  return url && { host: null, urls: [url.href] };
 }

@@ -1,0 +1,31 @@
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import Speaker from 'lucide-react-native/icons/speaker';
+import { useSelector } from 'react-redux';
+import { BottomSheet } from '../../components/sheets/BottomSheet';
+import { SheetRow } from '../../components/sheets/SheetRow';
+import { selectCurrentEntry } from '../../playback/playbackSelectors';
+
+/** Asks whether the playing queue follows the user to `device`, if not null. */
+export function MoveQueueSheet({ device, onMove, onSwitch, onClose }) {
+  const title = useSelector(state => selectCurrentEntry(state)?.track.title);
+  return (
+    <BottomSheet
+      isVisible={device !== null}
+      title={`Switch to ${device?.name}`}
+      onClose={onClose}
+    >
+      <SheetRow
+        icon={ArrowRightLeft}
+        label="Move the music here"
+        description={`“${title}” continues from the same spot.`}
+        onPress={onMove}
+      />
+      <SheetRow
+        icon={Speaker}
+        label="Switch without the music"
+        description="Your queue is kept, and waits until you press Play."
+        onPress={onSwitch}
+      />
+    </BottomSheet>
+  );
+}

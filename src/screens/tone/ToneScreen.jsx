@@ -1,0 +1,32 @@
+import { useSelector } from 'react-redux';
+import { PageTitle } from '../../components/screen/PageTitle';
+import { Screen } from '../../components/screen/Screen';
+import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
+import {
+  selectActiveDevice,
+  selectActiveSource,
+} from '../../devices/deviceSelectors';
+import { selectTone } from '../../devices/toneSelectors';
+import { ToneContent } from './ToneContent';
+
+function selectEyebrow(state) {
+  const device = selectActiveDevice(state);
+  const source = selectActiveSource(state);
+  const { target } = selectTone(state);
+  if (target && target.id !== device.id) {
+    return `Amplifier · ${target.name}`;
+  }
+  return source ? `Source · ${source.name}` : device?.name;
+}
+
+export function ToneScreen() {
+  const eyebrow = useSelector(selectEyebrow);
+  return (
+    <Screen title="Tone">
+      <ScreenScrollView isForm>
+        <PageTitle eyebrow={eyebrow} title="Tone" />
+        <ToneContent />
+      </ScreenScrollView>
+    </Screen>
+  );
+}
