@@ -6,6 +6,7 @@ import { getRangeObjects } from './paging/readRange';
  * @typedef {object} Section
  * @property {string} label
  * @property {string} title
+ * @property {boolean} isCategory True for artists, albums, genres and folders.
  * @property {import('../lib/mediaObjects').Container} container
  */
 
@@ -41,6 +42,7 @@ function createSections(containers) {
   const categorySections = CATEGORIES.map(({ label, title, pattern }) => ({
     label,
     title,
+    isCategory: true,
     container: containers.find(container => pattern.test(container.title)),
   })).filter(section => section.container);
   if (categorySections.length < MIN_CATEGORY_COUNT) {
@@ -53,6 +55,7 @@ function createSections(containers) {
     .map(container => ({
       label: container.title,
       title: container.title,
+      isCategory: false,
       container,
     }));
   return [...categorySections, ...otherSections];

@@ -119,6 +119,7 @@ export function createLetterLocator({ source, container, firstPage }) {
    * `onEstimate(index)` is called after the first request, if more are needed.
    */
   async function locateLetter(letter, { objectCount, signal, onEstimate }) {
+    assertNotAborted(signal);
     const firstTitle = titlesByIndex.get(0) ?? '';
     if (letter === NON_LETTER && getIndexLetter(firstTitle) === NON_LETTER) {
       return 0;

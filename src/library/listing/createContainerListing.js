@@ -24,7 +24,6 @@ const CONTENT_GONE_CODES = ['noMedia', 'trayOpen', 'reading', 'replaced'];
  * @property {number} slotCount Rows to lay out, loaded or not.
  * @property {?number} totalCount May exceed `slotCount` at the size limit.
  * @property {?Error} error The last failure. Loaded rows stay beside it.
- * @property {boolean} isRefreshing
  */
 
 const EMPTY_SNAPSHOT = {
@@ -32,7 +31,6 @@ const EMPTY_SNAPSHOT = {
   slotCount: 0,
   totalCount: null,
   error: null,
-  isRefreshing: false,
 };
 
 const getPageIndex = index => Math.floor(index / PAGE_SIZE);
@@ -62,6 +60,7 @@ export function createContainerListing({ container, source, pageStore }) {
   let revision = pageStore.getRevision(container);
   let viewport = { firstPageIndex: 0, lastPageIndex: 0 };
   let session = null;
+  let lastRequest = null;
 
   function publish(changes) {
     snapshot = { ...snapshot, ...changes };
@@ -92,7 +91,6 @@ export function createContainerListing({ container, source, pageStore }) {
       pages,
       totalCount,
       slotCount: Math.min(slotCount, MAX_CONTAINER_OBJECT_COUNT),
-      isRefreshing: false,
     });
   }
 
@@ -100,7 +98,7 @@ export function createContainerListing({ container, source, pageStore }) {
     const clearedRows = CONTENT_GONE_CODES.includes(error.code)
       ? EMPTY_SNAPSHOT
       : {};
-    publish({ ...clearedRows, error, isRefreshing: false });
+    publish({ ...clearedRows, error });
   }
 
   /** A rebuilt database gives the object ID of an open container to another one. */
@@ -171,7 +169,7 @@ export function createContainerListing({ container, source, pageStore }) {
     for (const pageIndex of snapshot.error ? [] : listMissingPageIndexes()) {
       const hasFreeSlot = requests.size < MAX_CONCURRENT_REQUEST_COUNT;
       if (hasFreeSlot && !requests.has(pageIndex)) {
-        requestPage(pageIndex);
+        lastRequest = requestPage(pageIndex);
       }
     }
   }
@@ -226,9 +224,10 @@ export function createContainerListing({ container, source, pageStore }) {
     loadMissingPages();
   }
 
+  /** Resolves once the first page has reloaded or failed. */
   function refresh() {
-    publish({ isRefreshing: true });
     pageStore.invalidateSource(container);
+    return lastRequest;
   }
 
   function subscribe(listener) {

@@ -1,5 +1,5 @@
 import { sleep } from '../../lib/async';
-import { isRemovable } from '../paging/createPageStore';
+import { isRemovable } from '../containerKinds';
 
 const SERVER_POLL_INTERVAL_MS = 10000;
 const REMOVABLE_POLL_INTERVAL_MS = 3000;

@@ -1,3 +1,4 @@
+import { isAlbum, isRemovable } from '../containerKinds';
 import { getSourceKey } from '../sourceRoot';
 import { completeAlbum } from './completeAlbum';
 import { createLruCache } from './createLruCache';
@@ -5,13 +6,6 @@ import { readRange } from './readRange';
 
 export const PAGE_SIZE = 50;
 const MAX_CACHED_OBJECT_COUNT = 10000;
-
-// A stick or a disc can be swapped without notice.
-const REMOVABLE_SOURCE_TYPES = ['usb', 'cd'];
-
-export function isRemovable({ sourceType }) {
-  return REMOVABLE_SOURCE_TYPES.includes(sourceType);
-}
 
 /**
  * Loads containers in pages of PAGE_SIZE children and caches them by size.
@@ -56,7 +50,7 @@ export function createPageStore({
       ),
       signal,
     });
-    return container.containerType === 'album' && pageIndex === 0
+    return isAlbum(container) && pageIndex === 0
       ? completeAlbum(source, container, range, { signal })
       : range;
   }

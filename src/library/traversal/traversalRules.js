@@ -1,16 +1,6 @@
 /** Ends the traversal of a source whose containers nest without end. */
 export const MAX_TRAVERSAL_DEPTH = 16;
 
-const AGGREGATE_TITLE_PATTERN =
-  /^\W*all( albums| artists| audio| music| songs| tracks| - full name)?\W*$/i;
-
-/** True for a container such as "- All Albums -", which repeats its siblings. */
-export function isAggregateContainer(object) {
-  return (
-    object.kind === 'container' && AGGREGATE_TITLE_PATTERN.test(object.title)
-  );
-}
-
 /** Identifies a file, which a server lists under another object ID in each view. */
 export function getFileKey(track) {
   return track.uri ?? track.id;

@@ -1,11 +1,8 @@
+import { isAggregateContainer } from '../containerKinds';
 import { assertNotAborted } from '../libraryErrors';
 import { forEachRange } from '../paging/forEachRange';
 import { getRangeObjects } from '../paging/readRange';
-import {
-  createFirstVisitFilter,
-  isAggregateContainer,
-  MAX_TRAVERSAL_DEPTH,
-} from './traversalRules';
+import { createFirstVisitFilter, MAX_TRAVERSAL_DEPTH } from './traversalRules';
 
 /**
  * Passes every track below `rootContainer` to `onTracks(tracks)` in play

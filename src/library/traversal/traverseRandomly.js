@@ -1,12 +1,9 @@
+import { isAggregateContainer } from '../containerKinds';
 import { assertNotAborted } from '../libraryErrors';
 import { MAX_CONTAINER_OBJECT_COUNT } from '../libraryLimits';
 import { PAGE_SIZE } from '../paging/createPageStore';
 import { getRangeObjects, readRange } from '../paging/readRange';
-import {
-  createFirstVisitFilter,
-  isAggregateContainer,
-  MAX_TRAVERSAL_DEPTH,
-} from './traversalRules';
+import { createFirstVisitFilter, MAX_TRAVERSAL_DEPTH } from './traversalRules';
 
 /** Removes and returns a random element at or after `minIndex`. */
 function takeRandomElement(elements, minIndex, random) {

@@ -4,7 +4,6 @@ import {
   matchesSavedTrack,
   trackRelinked,
 } from '../../library/resolution/resolutionActions';
-import { playTracks } from '../queueThunks';
 
 const MAX_ENTRY_COUNT = 12;
 
@@ -14,7 +13,8 @@ export const historyLoaded = createAction('history/loaded');
 /** Payload: a HistoryEntry. */
 export const historyEntryPlayed = createAction('history/entryPlayed');
 
-export const historyCleared = createAction('history/cleared');
+/** Payload: the `id` of a HistoryEntry. */
+export const historyEntryRemoved = createAction('history/entryRemoved');
 
 function addEntry(entries, entry) {
   const earlierEntry = entries.find(({ id }) => id === entry.id);
@@ -46,8 +46,8 @@ export function historyReducer(entries = [], { type, payload }) {
       return payload;
     case historyEntryPlayed.type:
       return addEntry(entries, payload);
-    case historyCleared.type:
-      return [];
+    case historyEntryRemoved.type:
+      return entries.filter(({ id }) => id !== payload);
     case trackRelinked.type:
       return updateTracks(
         entries,
@@ -68,7 +68,3 @@ export function historyReducer(entries = [], { type, payload }) {
 
 /** The newest entry comes first. */
 export const selectHistoryEntries = state => state.history;
-
-/** The tracks are snapshots, so each one is resolved before it plays. */
-export const playHistoryEntry = ({ tracks }) =>
-  playTracks({ tracks, isSaved: true });

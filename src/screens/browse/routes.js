@@ -1,1 +1,4 @@
-export const browseRoutes = {};
+import { BrowseScreen } from './BrowseScreen';
+import { ServersScreen } from './ServersScreen';
+
+export const browseRoutes = { Servers: ServersScreen, Browse: BrowseScreen };

@@ -1,1 +1,3 @@
-export const searchRoutes = {};
+import { SearchScreen } from './SearchScreen';
+
+export const searchRoutes = { Search: SearchScreen };

@@ -1,0 +1,92 @@
+import { useEffect, useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { useIsOnScreen } from '../../hooks/useIsOnScreen';
+import { useLatestCallback } from '../../hooks/useLatestCallback';
+import { NO_RESULTS } from '../../library/search/searchResults';
+import { searchSource } from '../../library/search/searchThunks';
+
+const DEBOUNCE_MS = 300;
+const NO_OUTCOMES = {};
+
+/**
+ * @typedef {object} SourceSearch
+ * @property {object} container
+ * @property {'searching'|'finished'|'failed'|'unsupported'} status
+ * @property {import('../../library/search/searchResults').SearchResults} results
+ * @property {?Error} error
+ */
+
+/**
+ * Searches the source of each of `containers` in parallel, once typing pauses.
+ * Earlier results stay until newer ones arrive.
+ *
+ * @returns {{searches: SourceSearch[], retry: Function}} No searches for a blank `query`.
+ */
+export function useSearch(containers, query, { canFilter = false } = {}) {
+  const dispatch = useDispatch();
+  const isOnScreen = useIsOnScreen();
+  const trimmedQuery = query.trim();
+  const [outcomes, setOutcomes] = useState(NO_OUTCOMES);
+  const [attemptCount, setAttemptCount] = useState(0);
+  const requestKey = `${attemptCount}:${trimmedQuery}`;
+
+  const searches = containers.map(container => {
+    const outcome = outcomes[container.id];
+    const isCurrent = outcome?.requestKey === requestKey;
+    return {
+      container,
+      status: isCurrent ? outcome.status : 'searching',
+      results: outcome?.results ?? NO_RESULTS,
+      error: isCurrent ? outcome.error : null,
+    };
+  });
+
+  const startSearches = useLatestCallback(signal => {
+    for (const { container, status } of searches) {
+      if (status === 'searching') {
+        runSearch(container, signal);
+      }
+    }
+  });
+
+  async function runSearch(container, signal) {
+    function report(status, results, error = null) {
+      if (!signal.aborted) {
+        const outcome = { requestKey, status, results, error };
+        setOutcomes(current => ({ ...current, [container.id]: outcome }));
+      }
+    }
+    try {
+      const results = await dispatch(
+        searchSource(container, {
+          query: trimmedQuery,
+          canFilter,
+          signal,
+          onResults: partialResults => report('searching', partialResults),
+        }),
+      );
+      report(results ? 'finished' : 'unsupported', results);
+    } catch (error) {
+      report('failed', null, error);
+    }
+  }
+
+  const containerIds = containers.map(({ id }) => id).join('\n');
+  useEffect(() => {
+    if (trimmedQuery === '') {
+      setOutcomes(NO_OUTCOMES);
+    } else if (isOnScreen) {
+      const controller = new AbortController();
+      const timer = setTimeout(startSearches, DEBOUNCE_MS, controller.signal);
+      return () => {
+        clearTimeout(timer);
+        controller.abort();
+      };
+    }
+  }, [attemptCount, containerIds, isOnScreen, startSearches, trimmedQuery]);
+
+  return {
+    searches: trimmedQuery === '' ? [] : searches,
+    retry: () => setAttemptCount(attemptCount + 1),
+  };
+}
