@@ -6,19 +6,16 @@ import { createTcpConnection } from './createTcpConnection';
  */
 export function createTcp(net) {
   async function listen({ host, port, onConnection, onError }) {
-    const connections = new Set();
-    const server = net.createServer({ allowHalfOpen: true }, socket => {
-      const connection = createTcpConnection(socket);
-      connections.add(connection);
-      connection.onClose(() => connections.delete(connection));
-      onConnection(connection);
-    });
+    const server = net.createServer({ allowHalfOpen: true }, socket =>
+      onConnection(createTcpConnection(socket)),
+    );
+    let isClosed = false;
 
     async function close() {
-      connections.forEach(connection => connection.destroy());
+      isClosed = true;
       // react-native-tcp-socket closes itself on an error, and a second close crashes Android.
       if (server.listening) {
-        await new Promise(resolve => server.close(resolve));
+        server.close();
       }
     }
 
@@ -26,7 +23,8 @@ export function createTcp(net) {
       server.once('error', reject);
       server.listen({ host, port }, resolve);
     });
-    server.on('error', error => onError?.(error));
+    // iOS answers `close` with an error if suspension has already closed the socket.
+    server.on('error', error => !isClosed && onError?.(error));
     return { port: server.address().port, close };
   }
 

@@ -66,7 +66,7 @@
  *
  * @typedef {object} TcpServer
  * @property {number} port
- * @property {() => Promise<void>} close Also destroys the open connections.
+ * @property {() => Promise<void>} close Stops accepting; open connections continue.
  *
  * @typedef {object} TcpConnection
  * @property {string} remoteAddress
@@ -186,9 +186,8 @@
 
 /**
  * Lock-screen controls for a renderer, with a foreground service that keeps
- * timers and the network running. It takes no audio focus, so calls and other
- * apps neither interrupt it nor are interrupted. `show` unloads the player's
- * items, and `load` ends the session.
+ * timers and the network running. Calls and other apps do not interrupt it.
+ * `show` unloads the player's items, and `load` ends the session.
  *
  * @typedef {object} RemoteSession
  * @property {(session: RemoteSessionState) => Promise<void>} show Starts or updates the session.
