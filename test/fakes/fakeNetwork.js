@@ -51,7 +51,9 @@ export function createFakeNetwork({ latencyMs = 0 } = {}) {
     const host = url.hostname;
     const port = Number(url.port || 80);
     const device = devices.find(
-      candidate => candidate.address === host && candidate.port === port,
+      candidate =>
+        candidate.address === host &&
+        [candidate.port, ...candidate.options.extraPorts].includes(port),
     );
     if (device) {
       return device.handleRequest(request);

@@ -17,6 +17,7 @@ const DEFAULT_OPTIONS = {
   manufacturer: 'Example Audio',
   modelName: 'Network device',
   port: 49152,
+  extraPorts: [],
   descriptionPath: '/description.xml',
   answersSearch: true,
   searchDelayMs: 0,
