@@ -94,6 +94,18 @@ describe('fake renderer', () => {
     expect(renderer.getState().transportState).toBe('STOPPED');
   });
 
+  test('keeps a next URI that TrackURI already shows, as gmediarender does', async () => {
+    const { renderer, server } = await setUpEquipment({
+      rendererOptions: { profile: 'gmediarender' },
+    });
+    await renderer.otherController.playTrack(server.getTrack('Three'));
+    await renderer.otherController.setNextTrack(server.getTrack('One'));
+    await jest.advanceTimersByTimeAsync(9500);
+    await renderer.otherController.setNextTrack(server.getTrack('Three'));
+    await jest.advanceTimersByTimeAsync(30000);
+    expect(renderer.getPlayedTitles()).toEqual(['Three', 'One', 'Three']);
+  });
+
   test('faults on Next', async () => {
     const { invokeTransport } = await setUpEquipment();
     await expect(invokeTransport('Next')).rejects.toMatchObject({

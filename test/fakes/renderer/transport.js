@@ -33,6 +33,8 @@ export function createTransport({ device, history, onChange }) {
   const player = createPlayer({ history, onItemEnd: handleItemEnd, onChange });
   let current = null;
   let next = null;
+  /** The former next URI, once TrackURI shows it and it can no longer be replaced. */
+  let committed = null;
   /** 'TRANSITIONING', or 'PLAYING' without audio, in place of the player's state. */
   let stateOverride = null;
   let hasError = false;
@@ -47,7 +49,20 @@ export function createTransport({ device, history, onChange }) {
     return stateOverride ?? PLAYER_STATES[player.getStatus()];
   }
 
+  function commitNextIfDue() {
+    const isDue =
+      !committed &&
+      options.nextUriBehavior === 'works' &&
+      player.getStatus() !== 'stopped' &&
+      (player.getItem().durationSec - player.getPositionSec()) * 1000 <
+        options.nextUriLeadMs;
+    if (isDue) {
+      [committed, next] = [next, null];
+    }
+  }
+
   function stopOutput() {
+    [current, committed] = [committed ?? current, null];
     clearTimeout(commandTimer);
     isStopping = false;
     stateOverride = null;
@@ -76,7 +91,9 @@ export function createTransport({ device, history, onChange }) {
   }
 
   function handleItemEnd({ durationSec }) {
-    if (next && options.nextUriBehavior === 'works') {
+    if (committed) {
+      startOutput();
+    } else if (next && options.nextUriBehavior === 'works') {
       [current, next] = [next, null];
       startOutput();
     } else if (next && options.nextUriBehavior === 'stall') {
@@ -121,7 +138,9 @@ export function createTransport({ device, history, onChange }) {
   }
 
   async function setNextUri(uri, metadata) {
-    next = uri === '' ? null : await openMedia(uri, metadata);
+    const media = uri === '' ? null : await openMedia(uri, metadata);
+    commitNextIfDue();
+    next = media;
     onChange();
   }
 
@@ -175,25 +194,20 @@ export function createTransport({ device, history, onChange }) {
 
   /** Returns the state as the renderer reports it, which can lead the audio. */
   function getSnapshot() {
-    const positionSec = endPositionSec ?? player.getPositionSec();
-    const remainingMs = (current?.item?.durationSec - positionSec) * 1000;
-    const isLeading =
-      next !== null &&
-      options.nextUriBehavior === 'works' &&
-      player.getStatus() !== 'stopped' &&
-      remainingMs < options.nextUriLeadMs;
+    commitNextIfDue();
     return {
       state: getState(),
       hasError,
-      positionSec,
-      media: isLeading ? next : current,
-      nextMedia: isLeading ? null : next,
+      positionSec: endPositionSec ?? player.getPositionSec(),
+      media: committed ?? current,
+      nextMedia: next,
       durationSec: current?.item?.durationSec ?? endPositionSec ?? 0,
     };
   }
 
   function reset() {
     current = null;
+    committed = null;
     next = null;
     hasError = false;
     stopOutput();
