@@ -5,9 +5,11 @@ import {
   selectDeviceStatus,
   selectNetworkState,
   selectPairedAmplifier,
+  selectScanStatus,
   selectVolume,
 } from '../deviceSelectors';
 import { PHONE_DEVICE_ID } from '../phoneDevice';
+import { selectReachableDevices } from '../pickerSelectors';
 import { refreshStatusFields } from '../statusThunks';
 
 const MAX_FAILED_POLL_COUNT = 3;
@@ -116,6 +118,17 @@ export function startConnectionMonitor(context) {
         dispatch(refreshStatusFields(deviceId, IN_USE_FIELDS));
       }
     },
+  });
+
+  // A scan keeps existing connections, whose power state is otherwise not polled.
+  startListening({
+    predicate: (action, state, previousState) =>
+      selectScanStatus(state) === 'scanning' &&
+      selectScanStatus(previousState) !== 'scanning',
+    effect: () =>
+      selectReachableDevices(getState()).forEach(({ id }) =>
+        dispatch(refreshStatusFields(id, ['power'])),
+      ),
   });
 
   const hasVolumeTargetChanged = whenChanged(state => {

@@ -26,6 +26,8 @@ import {
   selectRecords,
 } from './deviceRecords';
 
+// Without this pause, each track of an offline server would wait for a scan.
+const SERVER_RESCAN_INTERVAL_MS = 30000;
 const LIMIT_MESSAGE = `Faceplate lists up to ${MAX_DEVICE_COUNT} devices. Some on this network are left out.`;
 
 /**
@@ -35,6 +37,7 @@ const LIMIT_MESSAGE = `Faceplate lists up to ${MAX_DEVICE_COUNT} devices. Some o
 export function createDeviceRegistry({ dispatch, getState, services }) {
   /** `{description, controls, whenReady}` by ID. */
   const connections = new Map();
+  const nextScanAtMsById = new Map();
   const runOnce = createSingleFlight();
 
   const getControls = id => connections.get(id)?.controls ?? null;
@@ -194,8 +197,12 @@ export function createDeviceRegistry({ dispatch, getState, services }) {
     if (!connections.has(serverId)) {
       await verifyAddress(serverId);
     }
-    if (!connections.has(serverId)) {
+    const canScan = Date.now() >= (nextScanAtMsById.get(serverId) ?? 0);
+    if (!connections.has(serverId) && canScan) {
       await services.scanner.scanUntil(() => connections.has(serverId));
+      if (!connections.has(serverId)) {
+        nextScanAtMsById.set(serverId, Date.now() + SERVER_RESCAN_INTERVAL_MS);
+      }
     }
     return getDescription(serverId);
   }

@@ -1,11 +1,7 @@
 import {
   hasSameNameAndModel,
-  MAX_DEVICE_COUNT,
   selectRecords,
 } from '../connection/deviceRecords';
-
-// Routers, lamps and printers answer too, so this exceeds the device limit.
-const MAX_LOCATION_COUNT = MAX_DEVICE_COUNT * 4;
 
 /**
  * Reads the description URLs of one scan and registers what they describe.
@@ -20,6 +16,10 @@ export function createScanSession({ getState, services, signal, onRegister }) {
   const answeredUdns = new Set();
   const registrationsById = new Map();
   const heldEntries = [];
+  const abortControllers = [];
+  signal?.addEventListener('abort', () =>
+    abortControllers.forEach(abortController => abortController.abort()),
+  );
 
   function registerEntry(id, { description, siblings }) {
     registrationsById.set(
@@ -57,16 +57,23 @@ export function createScanSession({ getState, services, signal, onRegister }) {
   }
 
   async function requestDescriptions(url) {
-    const descriptions = await upnpClient.getDescriptions(url, { signal });
+    const abortController = new AbortController();
+    abortControllers.push(abortController);
+    const descriptions = await upnpClient.getDescriptions(url, {
+      signal: abortController.signal,
+    });
     if (!signal?.aborted) {
       acceptDescriptions(descriptions);
     }
   }
 
-  /** Reads `url` once. Rejects if no description can be read there. */
-  async function readLocation(url) {
-    if (!readsByUrl.has(url) && readsByUrl.size < MAX_LOCATION_COUNT) {
-      readsByUrl.set(url, requestDescriptions(url));
+  /** Reads `url`, once if that succeeds. Rejects if it holds no description. */
+  function readLocation(url) {
+    if (!readsByUrl.has(url)) {
+      const read = requestDescriptions(url);
+      readsByUrl.set(url, read);
+      // A device that is still starting up may answer a later search.
+      read.catch(() => readsByUrl.delete(url));
     }
     return readsByUrl.get(url);
   }

@@ -3,6 +3,7 @@ import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { RecentlyPlayed } from '../../components/library/RecentlyPlayed';
 import { SectionTitle } from '../../components/screen/PageTitle';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
@@ -42,6 +43,7 @@ export function HomeScreen({ navigation }) {
             />
           </View>
           <SourceGrid device={device} />
+          <RecentlyPlayed />
         </ScreenScrollView>
       </Screen>
       <MenuSheet
