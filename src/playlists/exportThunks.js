@@ -3,7 +3,7 @@ import { formatBackup } from './files/backupFile';
 import { formatM3u } from './files/formatM3u';
 
 // eslint-disable-next-line no-control-regex
-const RESERVED_FILE_NAME_CHARACTERS = /[\\/:*?"<>|#%\u0000-\u001f]+/g;
+const RESERVED_FILE_NAME_CHARACTERS = /[\\/:*?"<>|#%\s\u0000-\u001f]+/g;
 
 function buildFileName(name) {
   const safeName = name.replace(RESERVED_FILE_NAME_CHARACTERS, ' ');

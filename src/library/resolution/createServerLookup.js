@@ -1,6 +1,7 @@
 import { ROOT_OBJECT_ID } from '../../lib/mediaObjects';
 import { readAllPages } from '../../upnp/readAllPages';
 import { hasCapability } from '../../upnp/searchCriteria';
+import { assertNotAborted } from '../libraryErrors';
 import { buildSearchCriteria } from './buildSearchCriteria';
 import { hasSameText } from './recordingIdentity';
 
@@ -114,7 +115,8 @@ export function createServerLookup(description, services) {
     const pathsByObjectId = new Map([[ROOT_OBJECT_ID, []]]);
     const tracks = [];
     for (const [objectId, path] of pathsByObjectId) {
-      if (signal?.aborted || tracks.length >= MAX_LISTED_TRACK_COUNT) {
+      assertNotAborted(signal);
+      if (tracks.length >= MAX_LISTED_TRACK_COUNT) {
         break;
       }
       for (const child of await browseChildren(objectId, path)) {

@@ -33,7 +33,32 @@ async function searchCandidates(saved, lookup) {
   return locatedCandidates;
 }
 
-async function findMovedTrack(saved, current, lookup) {
+function countCommonTitles(saved, track) {
+  const index = track.containerTitlePath.findIndex(
+    (title, depth) => title !== saved.containerTitlePath[depth],
+  );
+  return index === -1 ? track.containerTitlePath.length : index;
+}
+
+/**
+ * Browses the whole server. Each view lists a file under another URL, so of the
+ * equal tracks only those nearest to the saved path are kept.
+ */
+async function browseCandidates(saved, lookup, signal) {
+  const tracks = (await lookup.listAllTracks(signal)).filter(track =>
+    isPlausibleCandidate(saved, track),
+  );
+  return tracks.filter(
+    track =>
+      !tracks.some(
+        other =>
+          isIndistinguishable(track, other) &&
+          countCommonTitles(saved, other) > countCommonTitles(saved, track),
+      ),
+  );
+}
+
+async function findMovedTrack(saved, current, lookup, options) {
   const currentTracks = current ? [current] : [];
   const searchedTracks = await searchCandidates(saved, lookup);
   const searchMatch =
@@ -42,12 +67,21 @@ async function findMovedTrack(saved, current, lookup) {
   if (searchMatch) {
     return { status: 'resolved', track: searchMatch };
   }
+
   const pathTracks = await lookup.listTracksAtPath(saved.containerTitlePath);
-  return selectMatch(saved, [
-    ...pathTracks,
-    ...searchedTracks,
-    ...currentTracks,
-  ]);
+  const candidates = [...pathTracks, ...searchedTracks, ...currentTracks];
+  const resolution = selectMatch(saved, candidates);
+  const shouldBrowseAll =
+    options.isExhaustive &&
+    resolution.status !== 'resolved' &&
+    !(await lookup.canSearch());
+  if (!shouldBrowseAll) {
+    return resolution;
+  }
+  return selectMatch(
+    saved,
+    await browseCandidates(saved, lookup, options.signal),
+  );
 }
 
 /**
@@ -56,9 +90,10 @@ async function findMovedTrack(saved, current, lookup) {
  *
  * @param {import('../../lib/mediaObjects').Track} saved
  * @param {ReturnType<import('./createServerLookup').createServerLookup>} lookup
+ * @param {import('./resolveTrack').ResolutionOptions} options
  * @returns {Promise<import('./resolveTrack').Resolution>}
  */
-export async function findServerTrack(saved, lookup) {
+export async function findServerTrack(saved, lookup, options) {
   const object = await lookup.getTrack(saved.objectId);
   const current =
     object && isPlausibleCandidate(saved, object)
@@ -69,5 +104,5 @@ export async function findServerTrack(saved, lookup) {
       saved.containerTitlePath.length > 0 ? saved : current;
     return { status: 'resolved', track: { ...current, containerTitlePath } };
   }
-  return findMovedTrack(saved, current, lookup);
+  return findMovedTrack(saved, current, lookup, options);
 }

@@ -12,21 +12,29 @@ import {
  * @typedef {{status: 'resolved', track: Track}
  *   | {status: 'ambiguous', candidates: Track[]}
  *   | {status: 'offline' | 'notFound'}} Resolution
+ *
+ * @typedef {object} ResolutionOptions
+ * @property {boolean} [isExhaustive] Browses all of a server without Search as
+ *   a last resort, which is too slow for playback.
+ * @property {AbortSignal} [signal] Stops that browse.
  */
 
 const RESOLVABLE_SOURCE_TYPES = ['networkServer', 'phone'];
 const OFFLINE = Object.freeze({ status: 'offline' });
-const ADDRESS_ERROR_CODES = ['timeout', 'unreachable', 'httpStatus'];
+const CONNECTION_ERROR_CODES = ['timeout', 'unreachable', 'httpStatus'];
 
-async function findOnServer(saved, services, { canReconnect }) {
+async function findOnServer(saved, services, options, canReconnect = true) {
   try {
     const lookup = await connectServerLookup(saved.serverId, services);
-    return lookup ? await findServerTrack(saved, lookup) : OFFLINE;
+    return lookup ? await findServerTrack(saved, lookup, options) : OFFLINE;
   } catch (error) {
+    if (!CONNECTION_ERROR_CODES.includes(error.code)) {
+      return OFFLINE;
+    }
     services.deviceRegistry.reportServerFailure(saved.serverId);
     // The server may have restarted at another address.
-    return canReconnect && ADDRESS_ERROR_CODES.includes(error.code)
-      ? findOnServer(saved, services, { canReconnect: false })
+    return canReconnect
+      ? findOnServer(saved, services, options, false)
       : OFFLINE;
   }
 }
@@ -37,9 +45,9 @@ async function findOnServer(saved, services, { canReconnect }) {
  *
  * @returns {Promise<Resolution>}
  */
-export async function findSavedTrack(saved, services) {
+export async function findSavedTrack(saved, services, options = {}) {
   if (saved.sourceType === 'networkServer') {
-    return findOnServer(saved, services, { canReconnect: true });
+    return findOnServer(saved, services, options);
   }
   try {
     return await findPhoneTrack(saved, services.phoneLibrary);
@@ -62,12 +70,12 @@ function createAnnouncement(saved, { status, track }) {
  * whatever stores it. USB, CD and streaming tracks resolve to themselves. The
  * thunk resolves with a `Resolution` and never rejects.
  */
-export function resolveTrack(saved) {
+export function resolveTrack(saved, options) {
   return async (dispatch, getState, services) => {
     if (!RESOLVABLE_SOURCE_TYPES.includes(saved.sourceType)) {
       return { status: 'resolved', track: saved };
     }
-    const resolution = await findSavedTrack(saved, services);
+    const resolution = await findSavedTrack(saved, services, options);
     dispatch(createAnnouncement(saved, resolution));
     return resolution;
   };

@@ -10,6 +10,7 @@ import { SheetRow } from '../../components/sheets/SheetRow';
 import { Spinner } from '../../components/ui/Spinner';
 import { Text } from '../../components/ui/Text';
 import { selectMediaServers } from '../../devices/deviceSelectors';
+import { useLifetimeSignal } from '../../hooks/useLifetimeSignal';
 import {
   formatAudioFormat,
   formatDuration,
@@ -90,15 +91,17 @@ export function MissingTrackSheet({ entry, onClose, ...callbacks }) {
 
 function Resolution({ entry, onPlay, onRemove, onClose }) {
   const dispatch = useDispatch();
+  const signal = useLifetimeSignal();
   const source = getTrackSource(entry.track, useSelector(selectMediaServers));
   const [resolution, setResolution] = useState(null);
   const [title, message] = describeResolution(resolution, source);
 
   useEffect(() => {
     if (resolution === null) {
-      dispatch(resolveTrack(entry.track)).then(setResolution);
+      const options = { isExhaustive: true, signal };
+      dispatch(resolveTrack(entry.track, options)).then(setResolution);
     }
-  }, [dispatch, entry.track, resolution]);
+  }, [dispatch, entry.track, resolution, signal]);
 
   const closeAnd = runAction => () => {
     onClose();

@@ -16,12 +16,12 @@ import { parseSnapshot } from './trackSnapshot';
  */
 
 const OTHER_FORMATS = [
-  [/^\s*\[playlist\]\s*$/im, 'This is a PLS playlist.'],
+  [/^\s*\[playlist\]\s*[\r\n]/i, 'This is a PLS playlist.'],
   [/^\s*<[?!a-z]/i, 'This is an XML or web page file.'],
   [/^\s*\{\s*"/, 'This is a JSON file, perhaps a backup.'],
   [/^\s*\{\\rtf/, 'This is a rich text document.'],
   [
-    /^#EXT-X-(TARGETDURATION|STREAM-INF)/m,
+    /[\r\n]#EXT-X-(TARGETDURATION|STREAM-INF)/,
     'This is a video or radio stream (HLS).',
   ],
 ];

@@ -79,7 +79,7 @@ export function buildEntryHints(entry) {
     hasLabel: Boolean(hasLabel),
     paths: paths.map(segments => segments.map(normalizeText)),
     readings: texts
-      .flatMap(text => listReadings(text, entry.artist))
+      .flatMap(text => listReadings(text.normalize('NFC'), entry.artist))
       .filter(({ title }) => title),
     trackNumber: trackNumber ? Number(trackNumber) : null,
     durationSec: entry.durationSec,

@@ -15,14 +15,15 @@ import { selectEntryMatch } from './selectEntryMatch';
  */
 
 /** A snapshot that no track equals, so that resolution lets the user choose. */
-function createUndecidedTrack({ sourceType, serverId, title, artist, album }) {
+function createUndecidedTrack(candidate) {
+  const { sourceType, serverId, title, artist, containerTitlePath } = candidate;
   return createTrack({
     sourceType,
     serverId,
     objectId: '',
     title,
     artist,
-    album,
+    containerTitlePath,
   });
 }
 

@@ -1,0 +1,117 @@
+import { createNodeDatabase } from '../../dev/database/createNodeDatabase';
+import { createContainer } from '../../src/lib/mediaObjects';
+import { addSelectionToPlaylist } from '../../src/playlists/addSelectionToPlaylist';
+import {
+  movePlaylistEntry,
+  openPlaylist,
+  removePlaylistEntry,
+} from '../../src/playlists/entryThunks';
+import { saveTracksAsPlaylist } from '../../src/playlists/playlistThunks';
+import { createAlbumTracks } from '../fakes/mediaServer/tracks';
+import { createDatabasePath, executeSql } from './support/databaseFiles';
+import { createServerTrack, createTitles } from './support/playlistTracks';
+import { startPlaylistApp } from './support/startPlaylistApp';
+
+const createTracks = titles => titles.map(title => createServerTrack(title));
+
+async function setUp(titles, platformOptions) {
+  const tracks = createAlbumTracks(['Ebb', 'Flood'], { album: 'Tides' });
+  const app = await startPlaylistApp({ tracks }, platformOptions);
+  const playlistId = await app.createOpenPlaylist(createTracks(titles));
+  const add = selection =>
+    app.dispatch(addSelectionToPlaylist({ selection, playlistId }));
+  return { ...app, playlistId, add };
+}
+
+test('opens a playlist that is longer than its first page', async () => {
+  const { playlistId, getTitles } = await setUp(createTitles(120));
+
+  expect(getTitles(playlistId)).toEqual(createTitles(120));
+});
+
+test('adds an album in play order', async () => {
+  const { server, playlistId, add, getTitles } = await setUp(['A']);
+  const container = createContainer({
+    sourceType: 'networkServer',
+    serverId: server.udn,
+    objectId: server.getObjectId(['Album', 'Tides']),
+    containerType: 'album',
+  });
+
+  await add({ container });
+
+  expect(getTitles(playlistId)).toEqual(['A', 'Ebb', 'Flood']);
+});
+
+test('adds a track twice and says so', async () => {
+  const { playlistId, add, getTitles, getMessageTexts } = await setUp(['A']);
+
+  await add({ tracks: createTracks(['A']) });
+
+  expect(getTitles(playlistId)).toEqual(['A', 'A']);
+  expect(getMessageTexts()).toEqual([
+    'Added to “Evening” again. It was already there.',
+  ]);
+});
+
+test('rejects a USB track with the reason', async () => {
+  const { add } = await setUp([]);
+
+  const result = await add({
+    tracks: [createServerTrack('A', { sourceType: 'usb' })],
+  });
+
+  expect(result.errorText).toBe('USB and CD tracks can’t go in playlists.');
+});
+
+test('saving a mixed queue skips USB and CD tracks and reports the count', async () => {
+  const app = await startPlaylistApp();
+  const tracks = ['networkServer', 'usb', 'phone', 'cd'].map(sourceType =>
+    createServerTrack(sourceType, { sourceType }),
+  );
+
+  const { playlistId } = await app.dispatch(
+    saveTracksAsPlaylist({ name: 'Mix', tracks }),
+  );
+
+  await app.dispatch(openPlaylist(playlistId));
+  expect(app.getTitles(playlistId)).toEqual(['networkServer', 'phone']);
+  expect(app.getMessageTexts()).toEqual([
+    'Saved 2 tracks to “Mix”. Skipped 2 USB or CD tracks.',
+  ]);
+});
+
+test('Undo stores a removed entry at its index again', async () => {
+  const app = await setUp(['A', 'B', 'C']);
+  const { playlistId } = app;
+  const entryId = app.getEntries(playlistId)[1].id;
+  await app.dispatch(removePlaylistEntry({ playlistId, entryId }));
+
+  await app.dispatch(app.getMessages()[0].action.reduxAction);
+
+  expect(app.getTitles(playlistId)).toEqual(['A', 'B', 'C']);
+  expect(await app.listStoredEntries(playlistId)).toEqual(
+    app.getEntries(playlistId),
+  );
+});
+
+test('a move that cannot be saved is reported and shown undone', async () => {
+  const filePath = createDatabasePath();
+  const app = await setUp(['A', 'B'], {
+    database: createNodeDatabase({ filePath }),
+  });
+  const { playlistId } = app;
+  executeSql(
+    filePath,
+    `create trigger fail_write before update on playlists
+     begin select raise(abort, 'disk full'); end`,
+  );
+
+  const entryId = app.getEntries(playlistId)[1].id;
+  await app.dispatch(movePlaylistEntry({ playlistId, entryId, toIndex: 0 }));
+
+  expect(app.getTitles(playlistId)).toEqual(['A', 'B']);
+  expect(app.getMessageTexts()).toEqual([
+    expect.stringContaining('couldn’t be saved'),
+  ]);
+});
