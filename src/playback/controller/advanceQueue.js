@@ -5,6 +5,7 @@ import { playbackUpdated } from '../playbackSlice';
 import { getSuccessorEntry } from '../queue/playOrder';
 import { findEntry } from '../queue/queueModel';
 import { entrySelected } from '../queue/queueSlice';
+import { FORCED_END } from './classifyObservation';
 import { stopSession } from './loadEntry';
 import {
   reportGaplessFallback,
@@ -171,8 +172,7 @@ export async function followDevice(player, item, observation, signal) {
     (item.deviceEntryId === null ||
       isNearEnd(runtime.session, observation.atMs));
   if (isOutdated || !findEntry(getQueue(player), item.entryId)) {
-    const verdict = { item: null, overdueSec: 0, isStillPlaying: true };
-    await finishTrack(player, verdict, observation, signal);
+    await finishTrack(player, FORCED_END, observation, signal);
     return;
   }
   if (entry?.id === item.entryId) {

@@ -31,8 +31,16 @@ import { STALL_TIMEOUT_MS, hasStartTimedOut } from './timeouts';
 const OVERRUN_SEC = 3;
 const ESTIMATED_OVERRUN_SEC = 10;
 const CONFIRMATION_TIMEOUT_MS = 4000;
-const RESTART_DETECTION_WINDOW_MS = 6000;
+const RESTART_DETECTION_WINDOW_MS = 11000;
 const MIN_RESTART_JUMP_SEC = 3;
+
+/** The verdict for a track that is over although the device has not stopped. */
+export const FORCED_END = {
+  type: 'ended',
+  item: null,
+  overdueSec: 0,
+  isStillPlaying: true,
+};
 
 function hasForeignNextUri({ nextUri }, items) {
   return (
@@ -41,28 +49,32 @@ function hasForeignNextUri({ nextUri }, items) {
 }
 
 function classifyOtherTrack(session, observation, items) {
-  const { atMs, uri, nextUri } = observation;
+  const { atMs, uri } = observation;
   if (!session.hasPlayed && includesUri(session.staleUris, uri)) {
     return { type: hasStartTimedOut(session, atMs) ? 'failed' : 'waiting' };
   }
   const item = items.find(candidate => matchesItem(candidate, observation));
   if (item) {
-    // Advancing consumes the next URI. One that is still set in mid-track
-    // means that another controller loaded the same track.
-    const isTakenOver =
-      hasForeignNextUri(observation, items) ||
-      (Boolean(nextUri) && !isNearEnd(session, atMs));
+    // In mid-track, another controller has loaded the track that we preloaded.
+    const isEarly =
+      item.deviceEntryId === null &&
+      session.reportedDurationSec !== null &&
+      !isNearEnd(session, atMs);
+    const isTakenOver = isEarly || hasForeignNextUri(observation, items);
     return isTakenOver ? { type: 'takenOver' } : { type: 'advanced', item };
   }
   if (isSelfAdvancing(session.sourceType) && isNearEnd(session, atMs)) {
-    return { type: 'ended', item: null, overdueSec: 0, isStillPlaying: true };
+    return FORCED_END;
   }
   return { type: 'takenOver' };
 }
 
 /** Another controller that loads the same track shows only as a jump to its start. */
 function hasRestarted(session, { status, positionSec, atMs }) {
-  const elapsedMs = atMs - session.observedAtMs;
+  if (!session.lastUsableReading) {
+    return false;
+  }
+  const elapsedMs = atMs - session.lastUsableReading.atMs;
   return (
     status === 'playing' &&
     session.deviceEntryId === null &&
@@ -70,7 +82,7 @@ function hasRestarted(session, { status, positionSec, atMs }) {
     atMs >= session.settleUntilMs &&
     elapsedMs <= RESTART_DETECTION_WINDOW_MS &&
     positionSec > 0 &&
-    positionSec < session.reportedPositionSec &&
+    positionSec < session.lastUsableReading.positionSec &&
     positionSec <= elapsedMs / 1000 + 1 &&
     estimatePositionSec(session, atMs) - positionSec > MIN_RESTART_JUMP_SEC
   );
@@ -106,7 +118,7 @@ function classifyCurrentTrack(session, observation, items) {
     return { type: 'takenOver' };
   }
   if (hasOverrun(session, observation)) {
-    return { type: 'ended', item: null, overdueSec: 0, isStillPlaying: true };
+    return { ...FORCED_END, hasMissedUpcoming: true };
   }
   const isFrozen =
     status === session.status &&
@@ -117,9 +129,7 @@ function classifyCurrentTrack(session, observation, items) {
     status === 'playing' && session.isConfirmed && !positionSec;
   if (frozenMs > STALL_TIMEOUT_MS && !reportsNoPosition) {
     const hasEnded = session.isConfirmed && getOvershootSec(session, atMs) > 0;
-    return hasEnded
-      ? { type: 'ended', item: null, overdueSec: 0, isStillPlaying: true }
-      : { type: 'failed' };
+    return hasEnded ? FORCED_END : { type: 'failed' };
   }
   const isUnconfirmed =
     status === 'playing' &&

@@ -9,6 +9,7 @@ import {
   getQueuePositionSec,
 } from './runtime';
 import { startPlayback } from './startPlayback';
+import { withdrawPreload } from './syncPreload';
 import {
   pausePlayback,
   resumePlayback,
@@ -62,7 +63,11 @@ export function createPlaybackController(context) {
   /** Stops our playback; Play then starts the current entry at `positionSec`. */
   function cueCurrentEntry({ positionSec = 0 } = {}) {
     selectPosition(positionSec, false);
-    return runCommand(stopSession);
+    return runCommand(async target => {
+      await stopSession(target);
+      // The next poll repeats a failed request.
+      await withdrawPreload(target).catch(() => {});
+    });
   }
 
   function pause() {

@@ -34,6 +34,7 @@
  * @property {?number} reportedPositionSec The device's latest raw reading.
  * @property {?number} reportedDurationSec
  * @property {number} progressAtMs When that reading last changed.
+ * @property {?{positionSec: number, atMs: number}} lastUsableReading
  * @property {number} observedAtMs
  * @property {number} settleUntilMs Until then, a reading far from the estimate
  *   is left over from before a load, a seek or a gapless change.
@@ -104,6 +105,7 @@ export function createSession(item, sourceType, nowMs, overrides) {
     reportedPositionSec: null,
     reportedDurationSec: null,
     progressAtMs: nowMs,
+    lastUsableReading: null,
     observedAtMs: nowMs,
     settleUntilMs: nowMs + SETTLE_MS,
     stoppedAtMs: null,
@@ -165,23 +167,24 @@ export function applyCommand(session, nowMs, changes) {
     positionSec: estimatePositionSec(session, nowMs),
     measuredAtMs: nowMs,
     progressAtMs: nowMs,
+    lastUsableReading: null,
     settleUntilMs: nowMs + SETTLE_MS,
     ...changes,
   };
 }
 
 function isReadingUsable(session, { status, positionSec, atMs }, estimateSec) {
-  if (positionSec === null) {
+  // Some devices report zero throughout a track, or its duration after it.
+  if (positionSec === null || (positionSec === 0 && status === 'playing')) {
     return false;
   }
   if (atMs < session.settleUntilMs) {
     return Math.abs(positionSec - estimateSec) <= SETTLE_TOLERANCE_SEC;
   }
-  // Some devices report zero throughout a track, or its duration after it.
   const isStuckAtEnd =
     positionSec === session.reportedPositionSec &&
     positionSec >= (getDurationSec(session) ?? Infinity) - 1;
-  return status !== 'playing' || (positionSec > 0 && !isStuckAtEnd);
+  return status !== 'playing' || !isStuckAtEnd;
 }
 
 /** A whole-second reading only bounds the position, so keep the estimate inside. */
@@ -217,6 +220,9 @@ export function applyObservation(session, observation) {
     reportedPositionSec: positionSec,
     reportedDurationSec: durationSec || null,
     progressAtMs: hasProgressed ? atMs : session.progressAtMs,
+    lastUsableReading: isUsable
+      ? { positionSec, atMs }
+      : session.lastUsableReading,
     observedAtMs: atMs,
     stoppedAtMs: null,
     staleUris: [],

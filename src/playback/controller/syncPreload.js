@@ -1,7 +1,7 @@
 import { selectDevicePreferences } from '../../devices/deviceSelectors';
 import { getOutput, isNetworkSource, requireOutput } from './outputs';
 import { getActiveSession } from './runtime';
-import { createDeviceItem, includesUri } from './session';
+import { createDeviceItem, estimatePositionSec, includesUri } from './session';
 import { getUpcomingEntry, prepareUpcomingEntry } from './upcomingEntry';
 
 const RETRY_DELAY_MS = 5000;
@@ -43,10 +43,11 @@ async function clearPreload(player, output) {
 }
 
 /** Without a session, the next URI is cleared only while it is still ours. */
-async function withdrawPreload(player, output) {
+export async function withdrawPreload(player) {
   const { runtime } = player;
+  const output = getOutput(player, 'networkServer');
   const items = [runtime.preload, ...runtime.replacedItems].filter(Boolean);
-  if (runtime.session || runtime.isLoading || items.length === 0) {
+  if (runtime.session || runtime.isLoading || !output || items.length === 0) {
     return;
   }
   const nextUri = await output.getNextUri?.();
@@ -93,7 +94,9 @@ function getPreloadableSession(player) {
     !session.isRestored &&
     !session.wasUnreachable &&
     session.stoppedAtMs === null;
-  return isOwnershipKnown && isNetworkSource(session.sourceType)
+  // A device may announce a track before it has consumed the next URI.
+  const isAudible = session && estimatePositionSec(session, Date.now()) >= 0;
+  return isOwnershipKnown && isAudible && isNetworkSource(session.sourceType)
     ? session
     : null;
 }
@@ -112,7 +115,7 @@ export async function syncPreload(player) {
   await player.tasks.run(async () => {
     const session = getPreloadableSession(player);
     if (session === null) {
-      await withdrawPreload(player, output);
+      await withdrawPreload(player);
     } else if (session.entryId !== entryId) {
       return;
     } else if (!upcoming || !canPreload(player, session, upcoming)) {

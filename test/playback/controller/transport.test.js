@@ -1,0 +1,268 @@
+import { addDeviceByUrl } from '../../../src/devices/discoveryThunks';
+import { PHONE_DEVICE_ID } from '../../../src/devices/phoneDevice';
+import { nowPlayingVisibilityChanged } from '../../../src/playback/playbackActions';
+import {
+  selectPosition,
+  selectTransportCapabilities,
+} from '../../../src/playback/playbackSelectors';
+import {
+  moveQueueToDevice,
+  seekTo,
+  skipToNext,
+  skipToPrevious,
+  togglePlayPause,
+} from '../../../src/playback/playbackThunks';
+import {
+  clearQueue,
+  playTracks,
+  removeQueueEntry,
+} from '../../../src/playback/queueThunks';
+import { createFakeRenderer } from '../../fakes/fakeRenderer';
+import {
+  advanceSeconds,
+  installFakeTimers,
+  listAudibleTracks,
+  setUpPlayback,
+} from '../support/playbackSetup';
+
+installFakeTimers();
+
+const listActionNames = device =>
+  device.getActions().map(({ actionName }) => actionName);
+
+async function addSecondRenderer({ app, network }) {
+  const renderer = network.addDevice(createFakeRenderer({ name: 'Kitchen' }));
+  await app.run(addDeviceByUrl(renderer.descriptionUrl));
+  return renderer;
+}
+
+test('a browsed track starts with two requests and no lookup', async () => {
+  const { app, renderer, server, tracks } = await setUpPlayback();
+  renderer.clearRequests();
+  server.clearRequests();
+
+  await app.play(tracks);
+
+  expect(listActionNames(renderer).slice(0, 2)).toEqual([
+    'SetAVTransportURI',
+    'Play',
+  ]);
+  expect(server.getActions()).toEqual([]);
+});
+
+test('pause and play continue the same track', async () => {
+  const { app, renderer, tracks } = await setUpPlayback();
+  await app.play(tracks.slice(0, 1));
+
+  await app.run(togglePlayPause());
+  await advanceSeconds(300);
+  expect(app.getStatus()).toBe('paused');
+  await app.run(togglePlayPause());
+  await advanceSeconds(60);
+
+  expect(listAudibleTracks(renderer)).toEqual(['A']);
+});
+
+test('a pause during the transition waits until the device plays', async () => {
+  const { app, renderer, tracks } = await setUpPlayback({
+    rendererOptions: { transitionMs: 3000 },
+  });
+  await app.play(tracks);
+
+  await app.run(togglePlayPause());
+  await advanceSeconds(3);
+
+  expect(renderer.getState().transportState).toBe('PAUSED_PLAYBACK');
+  expect(app.getMessageTexts()).toEqual([]);
+});
+
+test('a seek during the transition waits until the device plays', async () => {
+  const { app, renderer, tracks } = await setUpPlayback({
+    rendererOptions: { transitionMs: 3000 },
+  });
+  await app.play(tracks);
+
+  await app.run(seekTo(40));
+  await advanceSeconds(2);
+
+  expect(renderer.getState().positionSec).toBeCloseTo(41, -0.3);
+});
+
+test('a seek while stopped sets where Play starts', async () => {
+  const { app, renderer, tracks } = await setUpPlayback();
+  await app.play(tracks.slice(0, 1));
+  await advanceSeconds(70);
+
+  await app.run(seekTo(30));
+  await app.run(togglePlayPause());
+  await advanceSeconds(1);
+
+  expect(renderer.getState().positionSec).toBeCloseTo(31, 0);
+});
+
+test('quick taps on Next load only the last entry', async () => {
+  const { app, renderer, tracks } = await setUpPlayback();
+  await app.play(tracks);
+
+  app.store.dispatch(skipToNext());
+  app.store.dispatch(skipToNext());
+  app.store.dispatch(skipToNext());
+  await advanceSeconds(2);
+
+  expect(renderer.getPlayedTitles()).toEqual(['A', 'D']);
+});
+
+test.each([
+  [0, 'A'],
+  [10, 'B'],
+])(
+  'Previous %d s after the start plays %s',
+  async (delaySec, expectedTitle) => {
+    const { app, renderer, tracks } = await setUpPlayback();
+    await app.play(tracks, { startIndex: 1 });
+    await advanceSeconds(delaySec);
+
+    await app.run(skipToPrevious());
+
+    expect(renderer.getPlayedTitles()).toEqual(['B', expectedTitle]);
+  },
+);
+
+test('Next is disabled on the last entry', async () => {
+  const { app, tracks } = await setUpPlayback();
+
+  await app.play(tracks, { startIndex: 3 });
+
+  expect(app.select(selectTransportCapabilities).canSkipNext).toBe(false);
+});
+
+test('removing the playing entry starts the next one', async () => {
+  const { app, renderer, tracks } = await setUpPlayback();
+  await app.play(tracks);
+
+  await app.run(removeQueueEntry(app.getEntryId('A')));
+
+  expect(renderer.getState()).toMatchObject({
+    title: 'B',
+    transportState: 'PLAYING',
+  });
+});
+
+test('Undo puts a removed entry back at its index', async () => {
+  const { app, tracks } = await setUpPlayback();
+  await app.play(tracks);
+  await app.run(removeQueueEntry(app.getEntryId('C')));
+
+  await app.pressMessageAction();
+
+  expect(app.getQueueTitles()).toEqual(['A', 'B', 'C', 'D']);
+});
+
+test('clearing the queue stops the device and clears its preload', async () => {
+  const { app, renderer, tracks } = await setUpPlayback();
+  await app.play(tracks);
+
+  await app.run(clearQueue());
+  await advanceSeconds(1);
+
+  expect(renderer.getState()).toMatchObject({
+    transportState: 'STOPPED',
+    nextUri: null,
+  });
+});
+
+test.each([
+  ['a cleared queue', () => clearQueue()],
+  ['a replaced queue', tracks => playTracks({ tracks: [tracks[3]] })],
+])(
+  'Undo continues %s at its track and position',
+  async (name, createAction) => {
+    const { app, renderer, tracks } = await setUpPlayback();
+    await app.play(tracks.slice(0, 3), { startIndex: 1 });
+    await advanceSeconds(28);
+    await app.run(createAction(tracks));
+    await advanceSeconds(3);
+
+    await app.pressMessageAction();
+    await advanceSeconds(1);
+
+    expect(app.getQueueTitles()).toEqual(['A', 'B', 'C']);
+    expect(renderer.getState().title).toBe('B');
+    expect(renderer.getState().positionSec).toBeCloseTo(30.5, -0.4);
+  },
+);
+
+test.each([
+  [true, 30],
+  [false, 6],
+])(
+  'with Now Playing visible=%s, 30 s take %d polls',
+  async (isVisible, expectedCount) => {
+    const { app, renderer, tracks } = await setUpPlayback();
+    await app.play(tracks);
+    await app.run(nowPlayingVisibilityChanged({ isVisible }));
+    await advanceSeconds(5.5);
+    renderer.clearRequests();
+
+    await advanceSeconds(30);
+
+    expect(renderer.getActions('GetPositionInfo')).toHaveLength(expectedCount);
+  },
+);
+
+test('estimates the position when the device reports zero', async () => {
+  const { app, tracks } = await setUpPlayback({
+    rendererOptions: { positionFormat: 'zero' },
+  });
+  await app.play(tracks);
+
+  await advanceSeconds(28);
+
+  const { positionSec, measuredAtMs } = app.select(selectPosition);
+  expect(positionSec + (Date.now() - measuredAtMs) / 1000).toBeCloseTo(30, 0);
+});
+
+test('moves the queue to another device at the same position', async () => {
+  const setup = await setUpPlayback();
+  const { app, renderer, tracks } = setup;
+  const kitchen = await addSecondRenderer(setup);
+  await app.play(tracks, { startIndex: 1 });
+  await advanceSeconds(18);
+
+  await app.run(moveQueueToDevice(kitchen.udn));
+  await advanceSeconds(1);
+
+  expect(renderer.getState()).toMatchObject({
+    transportState: 'STOPPED',
+    nextUri: null,
+  });
+  expect(kitchen.getState().title).toBe('B');
+  expect(kitchen.getState().positionSec).toBeCloseTo(20.5, -0.4);
+});
+
+test('moving a paused queue starts no music', async () => {
+  const setup = await setUpPlayback();
+  const kitchen = await addSecondRenderer(setup);
+  await setup.app.play(setup.tracks);
+  await setup.app.run(togglePlayPause());
+
+  await setup.app.run(moveQueueToDevice(kitchen.udn));
+  await advanceSeconds(10);
+
+  expect(kitchen.getPlayedTitles()).toEqual([]);
+});
+
+test('moves the queue to the phone, where it keeps advancing', async () => {
+  const { app, tracks } = await setUpPlayback();
+  await app.play(tracks);
+  await advanceSeconds(28);
+
+  await app.run(moveQueueToDevice(PHONE_DEVICE_ID));
+  await advanceSeconds(40);
+
+  expect(await app.platform.audioPlayer.getStatus()).toMatchObject({
+    status: 'playing',
+    url: tracks[1].uri,
+  });
+  expect(app.getCurrentTitle()).toBe('B');
+});
