@@ -9,8 +9,8 @@ export class UpnpError extends Error {
 
 /** No usable HTTP response. `code` is the HTTP adapter's, such as 'timeout'. */
 export class UpnpTransportError extends UpnpError {
-  constructor(requestName, cause) {
-    super(cause.code ?? 'unreachable', `${requestName}: ${cause.message}`, {
+  constructor(cause) {
+    super(cause.code ?? 'unreachable', cause.message, {
       cause,
     });
   }

@@ -33,7 +33,7 @@ export async function sendRequest(
       text: response.body.toString('utf8'),
     };
   } catch (error) {
-    throw new UpnpTransportError(`${method} ${url}`, error);
+    throw new UpnpTransportError(error);
   }
 }
 

@@ -6,8 +6,8 @@ import { selectResource } from '../selectResource';
 import { subscribeToVariables } from '../subscribeToVariables';
 import { parsePositionInfo, parseTransportInfo } from './transportStatus';
 
-export const STOP_TIMEOUT_MS = 3000;
-const STOP_POLL_INTERVAL_MS = 100;
+export const STATUS_TIMEOUT_MS = 3000;
+const STATUS_POLL_INTERVAL_MS = 50;
 const TRANSITION_UNAVAILABLE_FAULT = 701;
 const TRANSPORT_LOCKED_FAULT = 705;
 const STATUS_VARIABLE_NAMES = [
@@ -58,16 +58,27 @@ export function createAvTransportOutput(
     }
   }
 
+  /** Polls until `isExpected(status)` or a timeout; resolves to the last status. */
+  async function waitForStatus(isExpected) {
+    const deadlineMs = Date.now() + STATUS_TIMEOUT_MS;
+    let status = await readTransportStatus();
+    while (!isExpected(status) && Date.now() < deadlineMs) {
+      await sleep(STATUS_POLL_INTERVAL_MS);
+      status = await readTransportStatus();
+    }
+    return status;
+  }
+
+  // Stop during a transition can hang a renderer until it is restarted.
+  async function getSettledStatus() {
+    const isSettled = status => status !== null && status !== 'transitioning';
+    return isSettled(knownStatus) ? knownStatus : waitForStatus(isSettled);
+  }
+
   // Some renderers acknowledge Stop early and then discard the next URI.
   async function stopAndWait() {
     await ignoreFault(changeTransportState('Stop'));
-    const deadlineMs = Date.now() + STOP_TIMEOUT_MS;
-    while (
-      (await readTransportStatus()) !== 'stopped' &&
-      Date.now() < deadlineMs
-    ) {
-      await sleep(STOP_POLL_INTERVAL_MS);
-    }
+    await waitForStatus(status => status === 'stopped');
   }
 
   async function loadTrack(track) {
@@ -76,8 +87,7 @@ export function createAvTransportOutput(
       CurrentURI: resource.uri,
       CurrentURIMetaData: buildTrackMetadata(track, resource),
     };
-    const wasStopped =
-      (knownStatus ?? (await readTransportStatus())) === 'stopped';
+    const wasStopped = (await getSettledStatus()) === 'stopped';
     if (!wasStopped) {
       await stopAndWait();
     }
@@ -116,7 +126,10 @@ export function createAvTransportOutput(
   }
 
   function stop() {
-    return runCommand(() => requestStatus('Stop', {}, ['stopped']));
+    return runCommand(async () => {
+      await getSettledStatus();
+      await requestStatus('Stop', {}, ['stopped']);
+    });
   }
 
   function pause() {

@@ -1,7 +1,7 @@
-import { parseText } from '../values';
 import { findChild } from '../xml/elements';
 import { assertNoEntityDeclarations, parseXml } from '../xml/parseXml';
 import { convertObject } from './convertObject';
+import { escapePropertyValues, removeRedundantMarkup } from './rewriteMarkup';
 
 const OBJECT_START_PATTERN = /<(?:\w+:)?(?:item|container)[\s>]/g;
 
@@ -17,6 +17,10 @@ function parseOrNull(xml) {
   }
 }
 
+function hasUnclosedProperty(element) {
+  return element?.children.some(child => child.children.length > 0) ?? false;
+}
+
 /** Returns one element per object in `xml`; null for an unreadable object. */
 function parseObjectElements(xml) {
   const startIndexes = Array.from(
@@ -25,15 +29,17 @@ function parseObjectElements(xml) {
   );
   const root = findChild(parseOrNull(xml), 'DIDL-Lite');
   const elements = root?.children.filter(isObjectElement) ?? [];
-  if (elements.length === startIndexes.length) {
+  if (
+    elements.length === startIndexes.length &&
+    !hasUnclosedProperty(elements[elements.length - 1])
+  ) {
     return elements;
   }
-  // A malformed object hides those after it, so parse each one separately.
-  return startIndexes.map(
-    (startIndex, index) =>
-      parseOrNull(xml.slice(startIndex, startIndexes[index + 1]))
-        ?.children[0] ?? null,
-  );
+  // A malformed object swallows those after it, so parse each one separately.
+  return startIndexes.map((startIndex, index) => {
+    const objectXml = xml.slice(startIndex, startIndexes[index + 1]);
+    return parseOrNull(escapePropertyValues(objectXml))?.children[0] ?? null;
+  });
 }
 
 /**
@@ -45,7 +51,7 @@ function parseObjectElements(xml) {
  */
 export function parseDidl(xml, context = {}) {
   assertNoEntityDeclarations(xml);
-  const elements = parseObjectElements(xml);
+  const elements = parseObjectElements(removeRedundantMarkup(xml));
   return {
     objects: elements
       .map(element => element && convertObject(element, context))
@@ -56,8 +62,7 @@ export function parseDidl(xml, context = {}) {
 
 /** Returns the Track in a renderer's metadata, or null if it has no readable one. */
 export function parseTrackMetadata(metadata, baseUrl) {
-  const root = findChild(parseOrNull(parseText(metadata) ?? ''), 'DIDL-Lite');
-  const item = findChild(root, 'item');
-  const track = item && convertObject(item, { baseUrl });
+  const [element] = parseObjectElements(metadata ?? '');
+  const track = element?.name === 'item' && convertObject(element, { baseUrl });
   return track?.title ? track : null;
 }
