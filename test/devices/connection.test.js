@@ -143,6 +143,18 @@ describe('outage', () => {
     expect(renderer.getState().volume).toBe(12);
   });
 
+  test('notices on return to the app that another device has the address', async () => {
+    const { app, renderer } = await startWithRenderer();
+    const stranger = createFakeRenderer({ name: 'Garage' });
+    app.platform.setAppState('background');
+    app.network.removeDevice(renderer);
+    app.network.addDevice(stranger, { address: renderer.address });
+    app.platform.setAppState('active');
+    await advanceTime(0);
+    await app.run(setVolume(60));
+    expect(stranger.getActions('SetVolume')).toEqual([]);
+  });
+
   test('reconnects when Wi-Fi returns', async () => {
     const { app } = await startWithRenderer();
     app.platform.setWifiConnected(false);

@@ -39,6 +39,7 @@ export function createDeviceRegistry({ dispatch, getState, services }) {
   const connections = new Map();
   const nextScanAtMsById = new Map();
   const runOnce = createSingleFlight();
+  let abortController = new AbortController();
 
   const getControls = id => connections.get(id)?.controls ?? null;
   const getDescription = id => connections.get(id)?.description ?? null;
@@ -164,11 +165,12 @@ export function createDeviceRegistry({ dispatch, getState, services }) {
         return;
       }
       const previousConnection = connections.get(id);
+      const { signal } = abortController;
       const descriptions = await services.upnpClient
-        .getDescriptions(record.descriptionUrl, {})
+        .getDescriptions(record.descriptionUrl, { signal })
         .catch(() => []);
-      if (connections.get(id) !== previousConnection) {
-        // A scan found a newer address meanwhile.
+      // A scan may have found a newer address meanwhile.
+      if (signal.aborted || connections.get(id) !== previousConnection) {
         return;
       }
       const description = descriptions.find(({ udn }) => udn === record.udn);
@@ -207,6 +209,13 @@ export function createDeviceRegistry({ dispatch, getState, services }) {
     return getDescription(serverId);
   }
 
+  /** Drops every connection and attempt without a state change, for shutdown. */
+  function clear() {
+    abortController.abort();
+    abortController = new AbortController();
+    connections.clear();
+  }
+
   return {
     getControls,
     getDescription,
@@ -219,7 +228,6 @@ export function createDeviceRegistry({ dispatch, getState, services }) {
     reportServerFailure: disconnect,
     disconnectAll: () =>
       selectRecords(getState()).forEach(({ id }) => disconnect(id)),
-    /** Drops every connection without a state change, for shutdown. */
-    clear: () => connections.clear(),
+    clear,
   };
 }

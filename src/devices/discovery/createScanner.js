@@ -9,6 +9,30 @@ export function createScanner({ dispatch, getState, services }) {
   const registrationListeners = new Set();
   let currentScan = null;
 
+  /**
+   * Asks a known device directly, since some ignore M-SEARCH, and disconnects it
+   * if it is gone from that address.
+   */
+  async function probeKnownAddress(session, record, signal) {
+    const { deviceRegistry } = services;
+    const previousDescription = deviceRegistry.getDescription(record.id);
+    const isAddressInUse = await session
+      .readLocation(record.descriptionUrl)
+      .then(
+        () => true,
+        () => false,
+      );
+    const isGone =
+      !signal.aborted &&
+      !session.hasAnswered(record.udn) &&
+      deviceRegistry.getDescription(record.id) === previousDescription;
+    // Silence of the active device is left to its polls, which tolerate two.
+    const isActive = record.id === selectActiveDeviceId(getState());
+    if (isGone && (isAddressInUse || !isActive)) {
+      deviceRegistry.disconnect(record.id);
+    }
+  }
+
   async function searchNetwork(localAddress, signal) {
     const session = createScanSession({
       getState,
@@ -16,22 +40,8 @@ export function createScanner({ dispatch, getState, services }) {
       signal,
       onRegister: () => registrationListeners.forEach(listener => listener()),
     });
-    // Some devices ignore M-SEARCH, so each known address is asked directly.
-    // The active device is left to its polls, which tolerate a lost answer.
-    for (const { id, udn, descriptionUrl } of selectRecords(getState())) {
-      const previousDescription = services.deviceRegistry.getDescription(id);
-      const disconnectIfSilent = () => {
-        const isSilent =
-          !signal.aborted &&
-          !session.hasAnswered(udn) &&
-          services.deviceRegistry.getDescription(id) === previousDescription;
-        if (isSilent && id !== selectActiveDeviceId(getState())) {
-          services.deviceRegistry.disconnect(id);
-        }
-      };
-      session
-        .readLocation(descriptionUrl)
-        .then(disconnectIfSilent, disconnectIfSilent);
+    for (const record of selectRecords(getState())) {
+      probeKnownAddress(session, record, signal);
     }
     try {
       await upnpClient.discover({
