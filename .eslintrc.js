@@ -70,7 +70,7 @@ module.exports = {
   },
   overrides: [
     {
-      files: ['src/**', 'App.jsx', 'index.js'],
+      files: ['src/**', './App.jsx', './index.js'],
       rules: {
         'no-console': 'error',
         'no-restricted-globals': [

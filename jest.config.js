@@ -34,6 +34,14 @@ const nodeOptions = { ...sharedOptions, testEnvironment: 'node' };
 const uiOptions = {
   ...sharedOptions,
   preset: 'react-native',
+  // Metro compiles these from source. Their prebuilt files lack worklets.
+  moduleNameMapper: {
+    '^react-native-draggable-flatlist$':
+      'react-native-draggable-flatlist/src/index',
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    '^react-native-gesture-handler$': 'react-native-gesture-handler/src/index',
+  },
   setupFiles: [
     'react-native-gesture-handler/jestSetup.js',
     '<rootDir>/test/support/setUpNativeMocks.js',

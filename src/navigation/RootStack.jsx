@@ -37,10 +37,9 @@ const ROUTE_OPTIONS = {
 
 export function RootStack() {
   const hasActiveDevice = selectActiveDeviceId(useStore().getState()) !== null;
-  const initialRouteName = hasActiveDevice ? 'Home' : 'DevicePicker';
   return (
     <Stack.Navigator
-      initialRouteName={initialRouteName in ROUTES ? initialRouteName : 'About'}
+      initialRouteName={hasActiveDevice ? 'Home' : 'DevicePicker'}
       screenOptions={{ headerShown: false }}
     >
       {Object.entries(ROUTES).map(([name, component]) => (

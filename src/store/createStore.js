@@ -5,6 +5,7 @@ import { libraryFeature } from '../library/libraryFeature';
 import { phoneLibraryFeature } from '../library/phone/phoneLibraryFeature';
 import { resolutionFeature } from '../library/resolution/resolutionFeature';
 import { messagesReducer } from '../messages/messagesSlice';
+import { containerPlaybackFeature } from '../playback/containers/containerPlaybackFeature';
 import { historyFeature } from '../playback/history/historyFeature';
 import { mediaSessionFeature } from '../playback/mediaSession/mediaSessionFeature';
 import { phonePlaybackFeature } from '../playback/phone/phonePlaybackFeature';
@@ -31,6 +32,7 @@ const FEATURES = [
   resolutionFeature,
   phonePlaybackFeature,
   playbackFeature,
+  containerPlaybackFeature,
   historyFeature,
   mediaSessionFeature,
   playlistsFeature,

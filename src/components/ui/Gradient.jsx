@@ -19,9 +19,9 @@ export function Gradient({ color, stops, isDiagonal = false, style }) {
             x2={isDiagonal ? 1 : 0}
             y2={1}
           >
-            {stops.map(([offset, opacity]) => (
+            {stops.map(([offset, opacity], index) => (
               <Stop
-                key={offset}
+                key={index}
                 offset={offset}
                 stopColor={color}
                 stopOpacity={opacity}

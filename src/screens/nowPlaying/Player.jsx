@@ -15,6 +15,7 @@ import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { selectNowPlayingTrack } from '../../playback/playbackSelectors';
 import { sizes } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
+import { PhonePlaybackBanner } from '../phone/PhonePlaybackBanner';
 import { PlayerCover } from './PlayerCover';
 import { PlayerHeader } from './PlayerHeader';
 import { SeekBar } from './SeekBar';
@@ -22,12 +23,13 @@ import { TrackDetails } from './TrackDetails';
 import { TransportControls } from './TransportControls';
 
 const PLAYER_MARGIN = 30;
+const NARROW_WIDTH = 360;
 const MAX_SIDE_BY_SIDE_WIDTH = 1040;
 
 /** The body of Now Playing, as a screen and as the tablet's pane. */
 export function Player({ leadingButton, hasBanners = true, onOpenView }) {
   const styles = useStyles();
-  const { topInset, bottomInset } = useLayout();
+  const { topInset, bottomInset, stackWidth } = useLayout();
   const screenSize = useMeasuredSize();
   const controlsSize = useMeasuredSize();
   const track = useSelector(selectNowPlayingTrack);
@@ -47,12 +49,14 @@ export function Player({ leadingButton, hasBanners = true, onOpenView }) {
         contentContainerStyle={[
           styles.content,
           isSideBySide && styles.wideContent,
+          stackWidth < NARROW_WIDTH && styles.narrowContent,
           { paddingBottom: bottomInset + 6 },
         ]}
       >
         <PlayerHeader leadingButton={leadingButton} track={track} />
         {hasBanners && <ConnectionBanner style={styles.banner} />}
         <SuspendedQueueBanner style={styles.banner} />
+        <PhonePlaybackBanner style={styles.banner} />
         <View style={[styles.body, isSideBySide && styles.sideBySide]}>
           {track && <PlayerCover track={track} />}
           <View
@@ -102,6 +106,7 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: PLAYER_MARGIN,
   },
   wideContent: { maxWidth: MAX_SIDE_BY_SIDE_WIDTH },
+  narrowContent: { paddingHorizontal: 18 },
   banner: { marginBottom: 12 },
   body: { flexGrow: 1 },
   sideBySide: { flexDirection: 'row', justifyContent: 'center', gap: 48 },

@@ -1,6 +1,9 @@
 const { startPreviewServer } = require('../../../dev/preview/previewServer');
 
+/** Starts a preview server, unless PREVIEW_URL names a running one. */
 module.exports = async function startPreview() {
-  globalThis.previewServer = await startPreviewServer();
-  process.env.PREVIEW_URL = globalThis.previewServer.url;
+  if (!process.env.PREVIEW_URL) {
+    globalThis.previewServer = await startPreviewServer();
+    process.env.PREVIEW_URL = globalThis.previewServer.url;
+  }
 };

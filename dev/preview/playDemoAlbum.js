@@ -1,0 +1,13 @@
+/** Starts `preview` on `deviceName` and plays an album of the demo server. */
+export async function playDemoAlbum(
+  preview,
+  { deviceName = 'Living room', albumName = 'Slow Water Atlas' } = {},
+) {
+  await preview.startWithDevice(deviceName);
+  await preview.tap(/^Network server/, /^Attic server/);
+  await preview.page.getByRole('searchbox').last().fill(albumName);
+  await preview.tap(new RegExp(`^${albumName}`), 'Play all');
+  await preview.page.waitForFunction(
+    () => window.preview.store.getState().playback.status === 'playing',
+  );
+}
