@@ -7,8 +7,11 @@ const { PROJECT_ROOT, mapReleaseBundles } = require('./releaseBundles');
 const OUTPUT_PATH = path.join(PROJECT_ROOT, 'src/screens/about/licences.json');
 const PACKAGE_DIRECTORY_PATTERN = /^.*node_modules\/(@[^/]+\/)?[^/]+/;
 const LICENCE_FILE_PATTERN = /^(licen[sc]e|copying|notice)/i;
-// Linked natively, with no JavaScript in the bundles.
-const NATIVE_PACKAGE_DIRECTORIES = ['node_modules/@nozbe/simdjson'];
+// Native code is linked whether or not its package has JavaScript in a bundle.
+const LINKED_PACKAGE_DIRECTORIES = [
+  ...Object.keys(require('../../package.json').dependencies),
+  '@nozbe/simdjson',
+].map(name => `node_modules/${name}`);
 
 const readText = (...segments) =>
   fs
@@ -18,7 +21,9 @@ const readText = (...segments) =>
 
 function readPackage(directory) {
   const manifest = JSON.parse(readText(directory, 'package.json'));
-  const { name, version, license: licence } = manifest;
+  const { name, version } = manifest;
+  // Older packages declare an object instead of an SPDX string.
+  const licence = manifest.license?.type ?? manifest.license;
   if (typeof licence !== 'string') {
     throw new Error(`${directory}/package.json has no license string`);
   }
@@ -40,7 +45,7 @@ function listPackageDirectories() {
   const bundledDirectories = sourcePaths
     .map(sourcePath => sourcePath.match(PACKAGE_DIRECTORY_PATTERN)?.[0])
     .filter(Boolean);
-  return [...new Set([...bundledDirectories, ...NATIVE_PACKAGE_DIRECTORIES])];
+  return [...new Set([...bundledDirectories, ...LINKED_PACKAGE_DIRECTORIES])];
 }
 
 const font = {

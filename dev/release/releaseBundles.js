@@ -18,6 +18,7 @@ function buildReleaseBundle(platform, outputDirectory) {
       '--dev=false',
       // As in the Gradle and Xcode builds, which leave minification to Hermes.
       '--minify=false',
+      `--assets-dest=${outputDirectory}`,
       `--bundle-output=${bundlePath}`,
       `--sourcemap-output=${sourceMapPath}`,
     ],

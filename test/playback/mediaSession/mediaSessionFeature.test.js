@@ -1,7 +1,6 @@
 import { activateDevice } from '../../../src/devices/deviceThunks';
 import { addDeviceByUrl } from '../../../src/devices/discoveryThunks';
 import { PHONE_DEVICE_ID } from '../../../src/devices/phoneDevice';
-import { createTrack } from '../../../src/lib/mediaObjects';
 import { HIDE_DELAY_MS_BY_STATUS } from '../../../src/playback/mediaSession/createRemoteSessionSync';
 import { selectHasBackgroundSession } from '../../../src/playback/mediaSession/mediaSessionSlice';
 import { clearQueue, playTracks } from '../../../src/playback/queueThunks';
@@ -10,6 +9,7 @@ import { createFakeMediaServer } from '../../fakes/fakeMediaServer';
 import { createFakeNetwork } from '../../fakes/fakeNetwork';
 import { createFakePlatform } from '../../fakes/fakePlatform';
 import { createFakeRenderer } from '../../fakes/fakeRenderer';
+import { createAlbumTracks } from '../../fakes/mediaServer/tracks';
 
 const TITLES = ['First', 'Second', 'Third'];
 const TRACK_DURATION_SEC = 60;
@@ -45,7 +45,7 @@ async function startApp({ os = 'android', deviceId } = {}) {
   server = network.addDevice(
     createFakeMediaServer({
       name: 'Library',
-      tracks: TITLES.map(title => ({ title, ...TAGS })),
+      tracks: createAlbumTracks(TITLES, TAGS),
     }),
   );
   platform = createFakePlatform({ network, os });
@@ -57,18 +57,15 @@ async function startApp({ os = 'android', deviceId } = {}) {
 }
 
 function playAlbum() {
-  const tracks = TITLES.map(title => {
-    const { objectId, uri } = server.getTrack(title);
-    return createTrack({
-      sourceType: 'networkServer',
-      serverId: server.udn,
-      objectId,
-      uri,
-      title,
-      ...TAGS,
+  return dispatchAndSettle(async (dispatch, getState, services) => {
+    const description = await services.deviceRegistry.connectServer(server.udn);
+    const { objects } = await services.upnpClient.browse(description, {
+      objectId: server.getObjectId(['Album', TAGS.album]),
+      startingIndex: 0,
+      requestedCount: TITLES.length,
     });
+    dispatch(playTracks({ tracks: objects }));
   });
-  return dispatchAndSettle(playTracks({ tracks }));
 }
 
 beforeEach(() => jest.useFakeTimers());
