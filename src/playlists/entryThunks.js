@@ -11,7 +11,7 @@ import {
 } from './playlistsSlice';
 import { refreshPlaylists } from './playlistThunks';
 
-const FIRST_PAGE_ENTRY_COUNT = 50;
+export const FIRST_PAGE_ENTRY_COUNT = 50;
 
 function loadEntries(playlistId, limit) {
   return async (dispatch, getState, { playlistRepository }) => {
