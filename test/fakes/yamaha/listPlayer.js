@@ -53,6 +53,7 @@ export function createListPlayer({ history, inputId }) {
     playIndex,
     getAudibleItem,
     getIndex: () => index,
+    getCurrentTrack: () => (getAudibleItem() ? tracks[index] : null),
     stop: player.stop,
 
     setTracks(newTracks) {

@@ -52,7 +52,7 @@ export function createUsbPort({ options, state, zone, player }) {
       menu_layer: path.length - 1,
       max_line: children.length,
       index: startIndex,
-      playing_index: -1,
+      playing_index: children.indexOf(player.getCurrentTrack()),
       menu_name: title,
       list_info: children
         .slice(startIndex, startIndex + rowCount)

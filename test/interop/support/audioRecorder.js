@@ -1,5 +1,6 @@
 import dgram from 'dgram';
 import { once } from 'events';
+import { performance } from 'perf_hooks';
 import { BYTES_PER_FRAME, SAMPLE_RATE_HZ, TONE_STEP_HZ } from './audioFiles';
 import { getTestAddress } from './testAddress';
 
@@ -23,7 +24,8 @@ function detectToneIndex(bytes) {
 
 /**
  * Receives a renderer's decoded audio through `audioSink`. `segments` lists what
- * was audible, as `{toneIndex, durationSec}`, merging consecutive buffers of one tone.
+ * was audible, as `{toneIndex, startedAtMs, durationSec}`, merging
+ * consecutive buffers of one tone.
  */
 export async function startAudioRecorder() {
   const address = getTestAddress();
@@ -38,9 +40,15 @@ export async function startAudioRecorder() {
       return;
     }
     if (segments.at(-1)?.toneIndex !== toneIndex) {
-      segments.push({ toneIndex, durationSec: 0 });
+      segments.push({ toneIndex, durationSec: 0, startedAtMs: Infinity });
     }
-    segments.at(-1).durationSec += frameCount / SAMPLE_RATE_HZ;
+    const segment = segments.at(-1);
+    // The least delayed datagram gives the start, so machine load does not shift it.
+    segment.startedAtMs = Math.min(
+      segment.startedAtMs,
+      performance.now() - segment.durationSec * 1000,
+    );
+    segment.durationSec += frameCount / SAMPLE_RATE_HZ;
   });
   await once(socket.bind(0, address), 'listening');
 

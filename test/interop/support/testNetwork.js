@@ -48,9 +48,9 @@ export async function startTestNetwork({
     recorders.push(recorder);
     const { audioSink, segments } = recorder;
     const getPlayedTracks = () =>
-      segments.map(({ toneIndex, durationSec }) => ({
+      segments.map(({ toneIndex, ...timing }) => ({
         title: tracks[toneIndex]?.title ?? null,
-        durationSec,
+        ...timing,
       }));
     return Object.assign(
       createProgram(programName, { audioSink, ...options }),
