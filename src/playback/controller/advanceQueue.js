@@ -3,11 +3,12 @@ import { PHONE_DEVICE_ID } from '../../devices/phoneDevice';
 import { queueEnded, trackStarted } from '../playbackActions';
 import { playbackUpdated } from '../playbackSlice';
 import { getSuccessorEntry } from '../queue/playOrder';
-import { findEntry } from '../queue/queueModel';
-import { entrySelected } from '../queue/queueSlice';
+import { findEntry, findEntryIndex } from '../queue/queueModel';
+import { entryMoved, entrySelected } from '../queue/queueSlice';
 import { FORCED_END } from './classifyObservation';
 import { stopSession } from './loadEntry';
 import {
+  reportFailedTrack,
   reportGaplessFallback,
   reportMissedAdvance,
   reportSkippedEntries,
@@ -103,6 +104,47 @@ function wasPreloadedInTime({ preload }, nowMs) {
   );
 }
 
+/** Lists the items that the device has played or passed on its way to `item`. */
+function listPassedItems({ runtime }, item) {
+  const { upcoming } = listQueuedItems(runtime);
+  return upcoming.slice(0, Math.max(upcoming.indexOf(item), 0));
+}
+
+/** Moves the entries that an undelivered edit put before `item` to after it. */
+function postponeUnplayedEntries(player, item) {
+  const queue = getQueue(player);
+  const itemIndex = findEntryIndex(queue, item.entryId);
+  const passedIds = new Set(
+    listPassedItems(player, item).map(({ entryId }) => entryId),
+  );
+  const unplayedEntries = queue.entries
+    .slice(queue.currentIndex + 1, Math.max(itemIndex, 0))
+    .filter(
+      entry =>
+        !passedIds.has(entry.id) && !player.preparer.isUnavailable(entry),
+    );
+  for (const { id } of unplayedEntries) {
+    player.dispatch(entryMoved({ entryId: id, toIndex: itemIndex }));
+  }
+}
+
+/** A device queue passes over a file that it cannot play without saying so. */
+function reportPassedFailures(player, item, observation) {
+  const passedItems = listPassedItems(player, item);
+  const overshootSec = getOvershootSec(
+    player.runtime.session,
+    observation.atMs,
+  );
+  const passedSec = passedItems.reduce(
+    (sum, passed) => sum + passed.durationSec,
+    0,
+  );
+  const entry = findEntry(getQueue(player), passedItems[0]?.entryId);
+  if (entry && overshootSec - observation.positionSec < passedSec / 2) {
+    reportFailedTrack(player, entry.track);
+  }
+}
+
 async function stopAtEntry(player, entry, isStillPlaying) {
   player.dispatch(entrySelected(entry.id));
   player.runtime.cue = { entryId: entry.id, positionSec: 0 };
@@ -125,6 +167,7 @@ export async function finishTrack(player, verdict, observation, signal) {
     }
   }
   if (item) {
+    postponeUnplayedEntries(player, item);
     dispatch(entrySelected(item.entryId));
     runtime.preload = null;
   }
@@ -166,11 +209,10 @@ export async function followDevice(player, item, observation, signal) {
   const wasSuccessor = [deviceSuccessor, ...runtime.replacedItems].some(
     successor => successor && matchesItem(successor, observation),
   );
+  const isNaturalChange =
+    item.deviceEntryId === null || isNearEnd(runtime.session, observation.atMs);
   const isOutdated =
-    entry?.id !== item.entryId &&
-    wasSuccessor &&
-    (item.deviceEntryId === null ||
-      isNearEnd(runtime.session, observation.atMs));
+    entry?.id !== item.entryId && wasSuccessor && isNaturalChange;
   if (isOutdated || !findEntry(getQueue(player), item.entryId)) {
     await finishTrack(player, FORCED_END, observation, signal);
     return;
@@ -180,6 +222,9 @@ export async function followDevice(player, item, observation, signal) {
       player,
       skippedEntries.map(skippedEntry => ({ entry: skippedEntry })),
     );
+  } else if (isNaturalChange) {
+    reportPassedFailures(player, item, observation);
+    postponeUnplayedEntries(player, item);
   }
   adoptItem(player, item, observation);
 }

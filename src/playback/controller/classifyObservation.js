@@ -49,11 +49,18 @@ function hasForeignNextUri({ nextUri }, items) {
 }
 
 function classifyOtherTrack(session, observation, items) {
-  const { atMs, uri } = observation;
+  const { status, atMs, uri } = observation;
   if (!session.hasPlayed && includesUri(session.staleUris, uri)) {
     return { type: hasStartTimedOut(session, atMs) ? 'failed' : 'waiting' };
   }
   const item = items.find(candidate => matchesItem(candidate, observation));
+  // A device queue whose server is asleep buffers one entry after another.
+  const isBuffering =
+    status === 'transitioning' &&
+    atMs - (session.stoppedAtMs ?? session.observedAtMs) < STALL_TIMEOUT_MS;
+  if (item?.deviceEntryId && isBuffering) {
+    return { type: 'waiting' };
+  }
   if (item) {
     // In mid-track, another controller has loaded the track that we preloaded.
     const isEarly =

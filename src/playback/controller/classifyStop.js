@@ -54,16 +54,19 @@ function wasCutOffUnobserved(session, { uri, positionSec, atMs }) {
 function hasFinishedUpcoming(session, observation, queuedItems, remainingSec) {
   const { upcoming, others } = queuedItems;
   const lastItem = upcoming[upcoming.length - 1];
-  const hasTimeElapsed = remainingSec <= 1 + upcoming.length / 4;
+  // A device whose server is asleep runs through its queue in no time.
+  if (remainingSec > 1 + upcoming.length / 4) {
+    return false;
+  }
   if (matchesItem(lastItem, observation)) {
-    return hasTimeElapsed;
+    return true;
   }
   if (session.deviceEntryId === null) {
-    return hasTimeElapsed && !observation.uri && !observation.nextUri;
+    return lastItem.isAcknowledged && !observation.uri && !observation.nextUri;
   }
   // At the end of its queue, a device rewinds to the first entry or to none.
   if (matchesItem(session, observation)) {
-    return hasTimeElapsed && others.length === 0;
+    return others.length === 0;
   }
   return !upcoming.some(item => matchesItem(item, observation));
 }
@@ -138,7 +141,10 @@ export function classifyStop(session, observation, queuedItems) {
   const stoppedMs =
     observation.atMs - (session.stoppedAtMs ?? observation.atMs);
   const needsDebounce = verdict.type !== 'ended' || verdict.hasMissedUpcoming;
-  return needsDebounce && stoppedMs < STOP_DEBOUNCE_MS
-    ? { type: 'waiting' }
+  if (needsDebounce && stoppedMs < STOP_DEBOUNCE_MS) {
+    return { type: 'waiting' };
+  }
+  return verdict.type === 'ended'
+    ? { ...verdict, overdueSec: verdict.overdueSec + stoppedMs / 1000 }
     : verdict;
 }

@@ -11,7 +11,11 @@ import {
 import { isDeviceStillOurs } from './claimDevice';
 import { classifyObservation } from './classifyObservation';
 import { raceWithSignal } from './createTaskQueue';
-import { reportInterruption, reportMissedAdvance } from './playbackMessages';
+import {
+  reportFailedTrack,
+  reportInterruption,
+  reportMissedAdvance,
+} from './playbackMessages';
 import { probeTrack } from './probeTrack';
 import {
   cueAt,
@@ -146,11 +150,28 @@ async function handleUnconfirmedTrack(player, observation, signal) {
   }
 }
 
+/** The track was too short to be confirmed, or the device gave up on it. */
+function closeUnconfirmedTrack(player, verdict, observation) {
+  const { session } = player.runtime;
+  if (session.isConfirmed) {
+    return;
+  }
+  const elapsedSec = (observation.atMs - session.startedAtMs) / 1000;
+  if (
+    verdict.type === 'ended' ||
+    session.hasPlayed ||
+    elapsedSec >= session.durationSec
+  ) {
+    confirmTrack(player);
+  } else {
+    reportFailedTrack(player, getPlayerEntry(player).track);
+  }
+}
+
 async function applyVerdict(player, verdict, observation, signal) {
   const { runtime } = player;
-  const hasCompleted = verdict.type === 'ended' || verdict.type === 'advanced';
-  if (hasCompleted && !runtime.session.isConfirmed) {
-    confirmTrack(player);
+  if (['ended', 'advanced'].includes(verdict.type)) {
+    closeUnconfirmedTrack(player, verdict, observation);
   }
   switch (verdict.type) {
     case 'waiting':

@@ -38,6 +38,10 @@ export async function readObservation(player, sourceType) {
   const requestedAtMs = Date.now();
   const status = await output.getStatus();
   const latencyMs = (Date.now() - requestedAtMs) / 2;
+  if (Date.now() - requestedAtMs > MAX_OBSERVATION_GAP_MS) {
+    // The app was suspended during the request, so the reading has no known time.
+    return readObservation(player, sourceType);
+  }
   const observation = {
     ...status,
     deviceEntryId,

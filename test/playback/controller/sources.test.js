@@ -1,0 +1,147 @@
+import { selectNowPlayingTrack } from '../../../src/playback/playbackSelectors';
+import { skipToNext } from '../../../src/playback/playbackThunks';
+import { createFakeYamahaDevice } from '../../fakes/fakeYamahaDevice';
+import { createAlbumTracks } from '../../fakes/mediaServer/tracks';
+import {
+  advanceSeconds,
+  installFakeTimers,
+  listAudibleTracks,
+  setUpPlayback,
+  settle,
+} from '../support/playbackSetup';
+
+installFakeTimers();
+
+const createMediaTracks = titles =>
+  createAlbumTracks(titles, { durationSec: 60 });
+
+async function setUpCdAmplifier(deviceOptions) {
+  const setup = await setUpPlayback({
+    renderer: createFakeYamahaDevice({
+      name: 'Studio',
+      model: 'cdAmp',
+      usbStick: createMediaTracks(['U1', 'U2', 'U3']),
+      disc: createMediaTracks(['C1', 'C2', 'C3']),
+      ...deviceOptions,
+    }),
+  });
+  const controls = setup.app.services.deviceRegistry.getControls(
+    setup.renderer.udn,
+  );
+  const browseRoot = async control =>
+    (await settle(control.browse({ objectId: '0' }))).objects;
+  return {
+    ...setup,
+    usbTracks: await browseRoot(controls.usb),
+    cdTracks: await browseRoot(controls.cd),
+  };
+}
+
+/** A disc or USB player starts its following track before the app can stop it. */
+const listCompletedTitles = renderer =>
+  listAudibleTracks(renderer).filter(title => !title.endsWith('*'));
+
+test('plays a queue of server, USB, CD and server tracks in order', async () => {
+  const { app, renderer, tracks, usbTracks, cdTracks } =
+    await setUpCdAmplifier();
+
+  await app.play([tracks[0], usbTracks[0], cdTracks[1], tracks[1]]);
+  await advanceSeconds(260);
+
+  expect(listCompletedTitles(renderer)).toEqual(['A', 'U1', 'C2', 'B']);
+  expect(app.getMessageTexts()).toEqual([]);
+});
+
+test('cuts off the track that a disc starts by itself within 300 ms', async () => {
+  const { app, renderer, cdTracks } = await setUpCdAmplifier();
+
+  await app.play([cdTracks[0]]);
+  await advanceSeconds(130);
+
+  const [, { startedAtMs, endedAtMs }] = renderer.history;
+  expect(endedAtMs - startedAtMs).toBeLessThan(300);
+  expect(app.getStatus()).toBe('stopped');
+});
+
+test.each([
+  ['cdTracks', ['C1', 'C2', 'C3']],
+  ['usbTracks', ['U1', 'U2', 'U3']],
+])(
+  'consecutive %s play without being reloaded',
+  async (key, expectedTitles) => {
+    const setup = await setUpCdAmplifier();
+
+    await setup.app.play(setup[key]);
+    await advanceSeconds(200);
+
+    expect(listAudibleTracks(setup.renderer)).toEqual(expectedTitles);
+  },
+);
+
+test('plays disc tracks in the order of the queue', async () => {
+  const { app, renderer, cdTracks } = await setUpCdAmplifier();
+
+  await app.play([cdTracks[2], cdTracks[0], cdTracks[2]]);
+  await advanceSeconds(200);
+
+  expect(listCompletedTitles(renderer)).toEqual(['C3', 'C1', 'C3']);
+});
+
+test('skips a disc track of another device', async () => {
+  const { app, renderer, tracks, cdTracks } = await setUpCdAmplifier();
+
+  await app.play([{ ...cdTracks[0], serverId: 'uuid:other' }, tracks[0]]);
+
+  expect(renderer.getPlayedTitles()).toEqual(['A']);
+});
+
+test('Play wakes the device and selects its network input', async () => {
+  const { app, renderer, tracks } = await setUpCdAmplifier();
+  renderer.selectInput('bluetooth');
+  renderer.setPower('standby');
+
+  await app.play(tracks);
+
+  expect(renderer.state).toMatchObject({ power: 'on', inputId: 'server' });
+});
+
+describe.each([10, 57.9])('%d s after the start', delaySec => {
+  test('the queue does not wake a device that went to standby', async () => {
+    const { app, renderer, tracks } = await setUpCdAmplifier();
+    await app.play(tracks);
+    await advanceSeconds(delaySec);
+
+    renderer.setPower('standby');
+    await advanceSeconds(200);
+
+    expect(renderer.state.power).toBe('standby');
+    expect(renderer.getPlayedTitles()).toEqual(['A']);
+  });
+
+  test('the queue does not take back an input', async () => {
+    const { app, renderer, tracks, cdTracks } = await setUpCdAmplifier();
+    await app.play([tracks[0], cdTracks[0]]);
+    await advanceSeconds(delaySec);
+
+    renderer.selectInput('bluetooth');
+    await advanceSeconds(200);
+
+    expect(renderer.state.inputId).toBe('bluetooth');
+  });
+});
+
+test('shows and controls the streaming source', async () => {
+  const { app, renderer, tracks } = await setUpCdAmplifier();
+  await app.play(tracks);
+  renderer.startStreaming(createMediaTracks(['S1', 'S2']));
+  await advanceSeconds(6);
+
+  await app.run(skipToNext());
+  await advanceSeconds(1);
+
+  expect(app.select(selectNowPlayingTrack)).toMatchObject({
+    title: 'S2',
+    sourceType: 'streaming',
+  });
+  expect(app.getCurrentTitle()).toBe('A');
+});
