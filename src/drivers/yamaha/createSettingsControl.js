@@ -1,3 +1,4 @@
+import { ignoreFault } from '../../upnp/errors';
 import { readNames } from './createInputControl';
 
 const MAX_NAME_BYTES = 64;
@@ -15,12 +16,12 @@ export function createSettingsControl(api, features) {
   async function getSettings() {
     const [findName, standby, functionStatus] = await Promise.all([
       readNames(api),
-      hasStandbyMode && api.read('system/getNetworkStandby'),
+      hasStandbyMode && ignoreFault(api.read('system/getNetworkStandby')),
       (hasAutoOff || brightnessRange) && api.read('system/getFuncStatus'),
     ]);
     return {
       deviceName: findName('zone_list', 'main'),
-      ...(hasStandbyMode && {
+      ...(standby && {
         standbyMode: standby.network_standby,
         standbyModes,
       }),

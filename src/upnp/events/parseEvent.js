@@ -4,11 +4,14 @@ import { parseXml } from '../xml/parseXml';
 const EVENT_END_TAG = '</Event>';
 
 function findFirstEvent(lastChange) {
-  // Some devices do not escape the document; others append stale bytes to it.
-  const endIndex = lastChange.text.indexOf(EVENT_END_TAG);
-  const xml =
-    endIndex === -1 ? lastChange.text : lastChange.text.slice(0, endIndex);
-  return findChild(lastChange, 'Event') ?? findChild(parseXml(xml), 'Event');
+  // Some devices append stale bytes to the document, and some truncate it.
+  const [firstEvent] = lastChange.text.split(EVENT_END_TAG, 1);
+  const completeElements = firstEvent.slice(0, firstEvent.lastIndexOf('>') + 1);
+  // Others do not escape it, so it is already parsed.
+  return (
+    findChild(lastChange, 'Event') ??
+    findChild(parseXml(completeElements), 'Event')
+  );
 }
 
 function listLastChangeEntries(lastChange) {
