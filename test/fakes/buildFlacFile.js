@@ -84,7 +84,8 @@ function buildSilentFrame(frameIndex, sampleCount, bitDepth) {
 }
 
 /**
- * Builds a valid, silent stereo FLAC file of about 3 KB a minute.
+ * Builds a valid, silent stereo FLAC file of about 3 KB a minute. The
+ * reference decoder accepts it; GStreamer, and so a real renderer, does not.
  *
  * @param {object} [options]
  * @param {object} [options.tags] Vorbis comments, such as `title` or `date`.

@@ -4,14 +4,13 @@ import {
 } from '../../devices/deviceSelectors';
 import { showMessage } from '../../messages/messagesSlice';
 import { trackStarted } from '../playbackActions';
-import { selectCurrentEntry } from '../playbackSelectors';
 import {
-  backgroundPositionCleared,
   phonePlaybackBackgrounded,
-  selectBackgroundPosition,
+  phonePlaybackRecovered,
   selectDependsOnPhoneServer,
   selectHasShownStartWarning,
   selectIsPlaybackInProgress,
+  selectWasBackgrounded,
   startWarningShown,
 } from './phonePlaybackSlice';
 
@@ -20,8 +19,8 @@ const BACKGROUND_WARNING =
 
 function handleTrackStart(action, { dispatch, getState }) {
   const state = getState();
-  if (selectIsAppActive(state) && selectBackgroundPosition(state)) {
-    dispatch(backgroundPositionCleared());
+  if (selectIsAppActive(state) && selectWasBackgrounded(state)) {
+    dispatch(phonePlaybackRecovered());
   }
   if (selectDependsOnPhoneServer(state) && !selectHasShownStartWarning(state)) {
     const { name } = selectActiveDevice(state);
@@ -35,7 +34,7 @@ function handleTrackStart(action, { dispatch, getState }) {
 }
 
 // The warning appears in the app switcher on leaving, and again on return.
-function handleAppStateChange(action, { dispatch, getState, extra }) {
+function handleAppStateChange(action, { dispatch, getState }) {
   const state = getState();
   if (
     !selectDependsOnPhoneServer(state) ||
@@ -44,12 +43,7 @@ function handleAppStateChange(action, { dispatch, getState, extra }) {
     return;
   }
   if (!selectIsAppActive(state)) {
-    dispatch(
-      phonePlaybackBackgrounded({
-        entryId: selectCurrentEntry(state).id,
-        positionSec: extra.playbackController.getPositionSec(),
-      }),
-    );
+    dispatch(phonePlaybackBackgrounded());
   }
   dispatch(showMessage({ text: BACKGROUND_WARNING }));
 }
@@ -62,15 +56,4 @@ export function startBackgroundWarning(startListening) {
       selectIsAppActive(state) !== selectIsAppActive(previousState),
     effect: handleAppStateChange,
   });
-}
-
-/** Plays the stopped phone track from where the user left the app. */
-export function resumePhonePlayback() {
-  return (dispatch, getState, { playbackController }) => {
-    const { entryId, positionSec } = selectBackgroundPosition(getState());
-    const isSameEntry = selectCurrentEntry(getState()).id === entryId;
-    return playbackController.playCurrentEntry({
-      positionSec: isSameEntry ? positionSec : 0,
-    });
-  };
 }

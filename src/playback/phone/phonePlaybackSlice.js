@@ -14,8 +14,7 @@ import {
 const initialState = {
   hasShownStartWarning: false,
   isWarningDismissed: false,
-  /** @type {?{entryId: string, positionSec: number}} Where the user left. */
-  backgroundPosition: null,
+  wasBackgrounded: false,
 };
 
 const phonePlaybackSlice = createSlice({
@@ -28,12 +27,12 @@ const phonePlaybackSlice = createSlice({
     phoneWarningDismissed(state) {
       state.isWarningDismissed = true;
     },
-    phonePlaybackBackgrounded(state, { payload: backgroundPosition }) {
-      state.backgroundPosition = backgroundPosition;
+    phonePlaybackBackgrounded(state) {
+      state.wasBackgrounded = true;
       state.isWarningDismissed = false;
     },
-    backgroundPositionCleared(state) {
-      state.backgroundPosition = null;
+    phonePlaybackRecovered(state) {
+      state.wasBackgrounded = false;
     },
   },
   extraReducers: builder =>
@@ -47,14 +46,14 @@ export const {
   startWarningShown,
   phoneWarningDismissed,
   phonePlaybackBackgrounded,
-  backgroundPositionCleared,
+  phonePlaybackRecovered,
 } = phonePlaybackSlice.actions;
 export const phonePlaybackReducer = phonePlaybackSlice.reducer;
 
 export const selectHasShownStartWarning = state =>
   state.phonePlayback.hasShownStartWarning;
-export const selectBackgroundPosition = state =>
-  state.phonePlayback.backgroundPosition;
+export const selectWasBackgrounded = state =>
+  state.phonePlayback.wasBackgrounded;
 
 const selectHasRemainingPhoneTracks = createSelector(
   [selectQueueEntries, selectCurrentIndex, selectRepeat],
@@ -87,8 +86,8 @@ export function selectPhonePlaybackWarning(state) {
     return state.phonePlayback.isWarningDismissed ? null : 'mayStop';
   }
   const hasStopped =
-    selectBackgroundPosition(state) !== null &&
+    selectWasBackgrounded(state) &&
     selectPlaybackStatus(state) !== 'unknown' &&
-    selectCurrentEntry(state).track.sourceType === 'phone';
+    selectCurrentEntry(state)?.track.sourceType === 'phone';
   return hasStopped ? 'stopped' : null;
 }

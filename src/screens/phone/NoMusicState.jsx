@@ -65,7 +65,7 @@ export function NoMusicState() {
     <EmptyState
       icon={Music}
       title="No music yet"
-      message="Downloads inside streaming apps can’t be played here."
+      message="Faceplate plays the audio files on this phone, but not downloads inside streaming apps."
       action={action}
     >
       <RowCard style={styles.hints}>

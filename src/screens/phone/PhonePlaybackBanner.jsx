@@ -2,11 +2,11 @@ import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useDispatch, useSelector } from 'react-redux';
 import { Banner } from '../../components/ui/Banner';
-import { resumePhonePlayback } from '../../playback/phone/backgroundWarning';
 import {
   phoneWarningDismissed,
   selectPhonePlaybackWarning,
 } from '../../playback/phone/phonePlaybackSlice';
+import { togglePlayPause } from '../../playback/playbackThunks';
 
 /** Warns while a renderer plays from this phone, and offers to resume. */
 export function PhonePlaybackBanner({ style }) {
@@ -20,7 +20,7 @@ export function PhonePlaybackBanner({ style }) {
         message="Faceplate was in the background."
         action={{
           label: 'Resume',
-          onPress: () => dispatch(resumePhonePlayback()),
+          onPress: () => dispatch(togglePlayPause()),
         }}
         style={style}
       />
@@ -31,7 +31,7 @@ export function PhonePlaybackBanner({ style }) {
       <Banner
         icon={Smartphone}
         title="Keep Faceplate open"
-        message="Music from this phone may stop if you leave."
+        message="The music may stop if you leave."
         action={{
           label: 'OK',
           onPress: () => dispatch(phoneWarningDismissed()),
