@@ -27,7 +27,7 @@ export const scenes = [
         const { studio } = demoNetwork.devices;
         const extraIds = ['optical1', 'optical2', 'coaxial', 'phono', 'tuner'];
         studio.setOptions({
-          inputIds: [...studio.options.inputIds, ...extraIds],
+          inputIds: studio.options.inputIds.concat(extraIds),
         });
       });
       await tap('Mute');

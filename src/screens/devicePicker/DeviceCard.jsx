@@ -72,7 +72,6 @@ export function DeviceCard({ device, onPress }) {
         <DeviceDrawing
           modelClass={device.modelClass}
           width={Math.min(MAX_DRAWING_WIDTH, contentWidth * 0.35)}
-          color="textSecondary"
         />
       )}
       <View style={styles.details}>

@@ -19,10 +19,7 @@ import {
 import { activateDevice } from '../../devices/deviceThunks';
 import { scanNetwork } from '../../devices/discoveryThunks';
 import { PHONE_DEVICE } from '../../devices/phoneDevice';
-import {
-  selectPickerDevices,
-  selectReachableDevices,
-} from '../../devices/pickerSelectors';
+import { selectReachableDevices } from '../../devices/pickerSelectors';
 import { openSystemSettings } from '../../devices/settingsThunks';
 import {
   selectCurrentEntry,
@@ -45,10 +42,7 @@ function selectPickerState(state) {
   ) {
     return 'list';
   }
-  if (scanStatus === 'idle' || scanStatus === 'scanning') {
-    return selectPickerDevices(state).length > 0 ? 'list' : 'scanning';
-  }
-  return scanStatus;
+  return scanStatus === 'idle' ? 'scanning' : scanStatus;
 }
 
 const selectIsQueuePlaying = state =>

@@ -26,7 +26,6 @@ import { useSettingsPolling } from './useSettingsPolling';
 
 function SettingsCards({ device, status }) {
   const isDisabled = status.connection !== 'connected';
-  const model = [device.manufacturer, device.modelName].filter(Boolean);
   return (
     <>
       <PowerCard device={device} status={status} isDisabled={isDisabled} />
@@ -39,7 +38,12 @@ function SettingsCards({ device, status }) {
       <SetupCard device={device} status={status} isDisabled={isDisabled} />
       <PlaybackCard device={device} status={status} />
       <RowCard>
-        {model.length > 0 && <CardRow label="Model" value={model.join(' ')} />}
+        {device.manufacturer ? (
+          <CardRow label="Maker" value={device.manufacturer} />
+        ) : null}
+        {device.modelName ? (
+          <CardRow label="Model" value={device.modelName} />
+        ) : null}
         <CardRow label="Address" value={device.ipAddress} />
       </RowCard>
     </>

@@ -4,6 +4,7 @@ import { getSourceIcon } from '../../components/device/sourceIcons';
 import { BottomSheet } from '../../components/sheets/BottomSheet';
 import { SheetRow } from '../../components/sheets/SheetRow';
 import { TextPromptForm } from '../../components/sheets/TextPromptSheet';
+import { Text } from '../../components/ui/Text';
 import { renameInput } from '../../devices/settingsThunks';
 
 /** Lists `inputs`; choosing one replaces the list with its name field. */
@@ -20,6 +21,11 @@ export function InputNamesSheet({ isVisible, inputs, onClose }) {
     <BottomSheet
       isVisible={isVisible}
       title={editedInput ? `Rename ${editedInput.name}` : 'Input names'}
+      header={
+        !editedInput && (
+          <Text color="textSecondary">Choose an input to rename it.</Text>
+        )
+      }
       onClose={closeSheet}
     >
       {editedInput ? (
