@@ -1,6 +1,6 @@
 /**
- * Creates an error with a string `code`: 'aborted', 'unreachable', or the
- * media status of a USB or CD source ('noMedia', 'trayOpen', 'reading').
+ * Creates an error with a string `code`: 'aborted', 'unreachable',
+ * 'notFound', or the media status of a USB or CD source ('noMedia', 'trayOpen', 'reading').
  */
 export function createLibraryError(code, message) {
   return Object.assign(new Error(message), { code });

@@ -15,7 +15,6 @@ import { MediaSheetHeader } from '../components/media/MediaSheetHeader';
 import { BottomSheet } from '../components/sheets/BottomSheet';
 import { SheetRow } from '../components/sheets/SheetRow';
 import { formatAudioFormat, joinDetails } from '../lib/formatting';
-import { isRemovable } from '../library/containerKinds';
 import { selectSourceName } from '../library/sourceSelectors';
 import {
   addObjectsToQueue,
@@ -23,6 +22,7 @@ import {
   playObjectsNext,
 } from '../playback/containers/containerThunks';
 import { playTracks } from '../playback/queueThunks';
+import { canSaveInPlaylist } from '../playlists/playlistRules';
 import { AddToPlaylistSheet } from './playlists/AddToPlaylistSheet';
 
 function ObjectHeader({ object }) {
@@ -44,7 +44,7 @@ function ObjectHeader({ object }) {
 function ActionRows({ object, onClose, onSelect, onAddToPlaylist }) {
   const dispatch = useDispatch();
   const isTrack = object.kind === 'track';
-  const isExcluded = isRemovable(object);
+  const isExcluded = !canSaveInPlaylist(object);
   const closeAnd = callback => () => {
     onClose();
     callback();

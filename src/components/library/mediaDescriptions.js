@@ -1,20 +1,9 @@
 import { formatCount, joinDetails } from '../../lib/formatting';
+import { UNSAVABLE_SOURCE_TEXT } from '../../playlists/playlistRules';
 
-const CONTAINER_TYPE_NAMES = {
-  album: 'Album',
-  artist: 'Artist',
-  genre: 'Genre',
-  playlist: 'Playlist',
-  directory: 'Folder',
-};
 const TRACK_LIST_TYPES = ['album', 'playlist'];
 
-export const PLAYLIST_EXCLUSION_TEXT =
-  'USB and CD tracks can’t go in playlists. You can still add them to the queue.';
-
-export function getContainerTypeName({ containerType }) {
-  return CONTAINER_TYPE_NAMES[containerType];
-}
+export const PLAYLIST_EXCLUSION_TEXT = `${UNSAVABLE_SOURCE_TEXT} You can still add them to the queue.`;
 
 /** Returns the caption of a Track or a Container in a list. */
 export function describeMediaObject(object) {

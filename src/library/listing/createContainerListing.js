@@ -1,4 +1,3 @@
-import { createLibraryError } from '../libraryErrors';
 import { MAX_CONTAINER_OBJECT_COUNT } from '../libraryLimits';
 import { PAGE_SIZE } from '../paging/createPageStore';
 import { isSourceRoot } from '../sourceRoot';
@@ -16,7 +15,7 @@ const RETAINED_PAGE_DISTANCE = 2;
 const MAX_CONCURRENT_REQUEST_COUNT = 2;
 // Placeholders after the last loaded row while the total is unknown.
 const TRAILING_PLACEHOLDER_COUNT = 6;
-const CONTENT_GONE_CODES = ['noMedia', 'trayOpen', 'reading', 'replaced'];
+const CONTENT_GONE_CODES = ['noMedia', 'trayOpen', 'reading', 'notFound'];
 
 /**
  * @typedef {object} ListingSnapshot
@@ -101,19 +100,6 @@ export function createContainerListing({ container, source, pageStore }) {
     publish({ ...clearedRows, error });
   }
 
-  /** A rebuilt database gives the object ID of an open container to another one. */
-  async function verifyIdentity() {
-    const object = await source
-      .getObject?.(container.objectId)
-      .catch(() => null);
-    if (object && object.title !== container.title) {
-      throw createLibraryError(
-        'replaced',
-        `objectId=${container.objectId} now has title=${object.title}`,
-      );
-    }
-  }
-
   async function requestPage(pageIndex) {
     const controller = new AbortController();
     const { signal } = controller;
@@ -121,7 +107,7 @@ export function createContainerListing({ container, source, pageStore }) {
     requests.set(pageIndex, controller);
     try {
       if (isReload && !isSourceRoot(container)) {
-        await verifyIdentity();
+        await source.verifyContainer?.(container);
       }
       const page = await pageStore.loadPage(container, pageIndex, { signal });
       if (!signal.aborted) {

@@ -3,6 +3,7 @@ import { assertNotAborted, createLibraryError } from '../libraryErrors';
 import { searchServer } from '../search/searchServer';
 
 const CONNECTION_ERROR_CODES = ['timeout', 'unreachable'];
+const NO_SUCH_OBJECT_FAULT = 701;
 
 /** The ContentDirectory of the media server `serverId`. */
 export function createServerSource({
@@ -46,10 +47,25 @@ export function createServerSource({
     return requestServer(upnpClient.getSystemUpdateId);
   }
 
-  function getObject(objectId) {
-    return requestServer(description =>
+  /** A rebuilt database drops the object ID or gives it to another container. */
+  async function verifyContainer({ objectId, title }) {
+    const currentTitle = await requestServer(description =>
       upnpClient.getObject(description, objectId),
+    ).then(
+      object => object?.title ?? title,
+      error => {
+        if (error.code !== 'fault') {
+          throw error;
+        }
+        return error.faultCode === NO_SUCH_OBJECT_FAULT ? null : title;
+      },
     );
+    if (currentTitle !== title) {
+      throw createLibraryError(
+        'notFound',
+        `objectId=${objectId} no longer has title=${title}`,
+      );
+    }
   }
 
   async function canSearch() {
@@ -74,5 +90,5 @@ export function createServerSource({
     });
   }
 
-  return { browse, search, canSearch, canSortBy, getObject, getUpdateId };
+  return { browse, search, canSearch, canSortBy, verifyContainer, getUpdateId };
 }

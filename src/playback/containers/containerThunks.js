@@ -31,12 +31,16 @@ function reportError(error, container) {
 const reportNoTracks = ({ title }) =>
   showMessage({ text: `There’s nothing to play in “${title}”.` });
 
-/** Runs `fillQueue(filler, services)` and reports how the fill ended. */
+/** Runs `fillQueue({filler, services, signal})` and reports how the fill ended. */
 function runQueueFill(container, fillerOptions, fillQueue) {
   return async (dispatch, getState, services) => {
-    const filler = createQueueFiller({ dispatch, getState }, fillerOptions);
+    const signal = services.queueFillRequests.begin();
+    const filler = createQueueFiller(
+      { dispatch, getState, signal },
+      fillerOptions,
+    );
     try {
-      await fillQueue(filler, services);
+      await fillQueue({ filler, services, signal });
       filler.flush();
     } catch (error) {
       filler.flush();
@@ -65,8 +69,8 @@ function runQueueFill(container, fillerOptions, fillQueue) {
  */
 export function playContainer(container, { shuffle = false } = {}) {
   const traverse = shuffle ? traverseRandomly : traverseInOrder;
-  return runQueueFill(container, { shuffle }, (filler, services) =>
-    traverse(services, container, { onTracks: filler.append }),
+  return runQueueFill(container, { shuffle }, ({ filler, services, signal }) =>
+    traverse(services, container, { signal, onTracks: filler.append }),
   );
 }
 
@@ -76,24 +80,30 @@ export function playContainer(container, { shuffle = false } = {}) {
  */
 export function playFromRow({ container, page, track }) {
   const startIndex = getTracks(page).indexOf(track);
-  return runQueueFill(container, { startIndex }, async (filler, services) => {
-    const source = services.librarySources.getSource(container);
-    await forEachRange(source, container, {
-      firstRange: page,
-      onRange: range => filler.append(getTracks(range)),
-    });
-    let endIndex = page.startingIndex;
-    let hasCapacity = filler.flush();
-    while (endIndex > 0 && hasCapacity) {
-      const startingIndex = Math.max(0, endIndex - PRECEDING_RANGE_SIZE);
-      const range = await readRange(source, container, {
-        startingIndex,
-        count: endIndex - startingIndex,
+  return runQueueFill(
+    container,
+    { startIndex },
+    async ({ filler, services, signal }) => {
+      const source = services.librarySources.getSource(container);
+      await forEachRange(source, container, {
+        firstRange: page,
+        signal,
+        onRange: range => filler.append(getTracks(range)),
       });
-      hasCapacity = filler.prepend(getTracks(range));
-      endIndex = startingIndex;
-    }
-  });
+      let endIndex = page.startingIndex;
+      let hasCapacity = filler.flush();
+      while (endIndex > 0 && hasCapacity) {
+        const startingIndex = Math.max(0, endIndex - PRECEDING_RANGE_SIZE);
+        const range = await readRange(source, container, {
+          startingIndex,
+          count: endIndex - startingIndex,
+          signal,
+        });
+        hasCapacity = filler.prepend(getTracks(range));
+        endIndex = startingIndex;
+      }
+    },
+  );
 }
 
 /**

@@ -5,21 +5,22 @@ const MAX_BATCH_SIZE = 2000;
 
 /**
  * Starts a queue with the first tracks that it receives and adds the rest.
- * It stops as soon as something else replaces the queue, even before its own
+ * It stops when `signal` aborts or something else replaces the queue, even before its own
  * first track has arrived. `append`, `flush` and `prepend` return false once
  * no more tracks are needed.
  */
-export function createQueueFiller({ dispatch, getState }, playOptions) {
+export function createQueueFiller({ dispatch, getState, signal }, playOptions) {
   let queueId = selectQueue(getState()).id;
   let queuedCount = 0;
   let pendingTracks = [];
 
-  const isCurrent = () => selectQueue(getState()).id === queueId;
+  const isCurrent = () =>
+    !signal.aborted && selectQueue(getState()).id === queueId;
   const hasStarted = () => queuedCount > 0;
 
   function extend(tracks, position) {
     queuedCount += tracks.length;
-    return dispatch(extendQueue({ queueId, tracks, position }));
+    return isCurrent() && dispatch(extendQueue({ queueId, tracks, position }));
   }
 
   function flush() {

@@ -118,7 +118,7 @@ export function AlbumView({
       initialNumToRender={14}
       onScroll={onScroll}
       scrollEventThrottle={32}
-      refreshControl={useRefreshControl(listing.refresh)}
+      refreshControl={useRefreshControl(content.refresh)}
       contentContainerStyle={{ paddingBottom: bottomPadding }}
       ListHeaderComponent={
         <View style={marginStyle}>

@@ -4,12 +4,14 @@ import { ArtBackdrop } from '../../components/media/ArtBackdrop';
 import { Screen } from '../../components/screen/Screen';
 import { useLatestCallback } from '../../hooks/useLatestCallback';
 import { useLayout } from '../../hooks/useLayout';
-import { isAlbum, isRemovable } from '../../library/containerKinds';
+import { isAlbum } from '../../library/containerKinds';
 import { getPageAt } from '../../library/listing/createContainerListing';
 import { getRangeObjects } from '../../library/paging/readRange';
 import { MediaActionsSheet } from '../../overlays/MediaActionsSheet';
 import { AddToPlaylistSheet } from '../../overlays/playlists/AddToPlaylistSheet';
 import { playFromRow } from '../../playback/containers/containerThunks';
+import { canSaveInPlaylist } from '../../playlists/playlistRules';
+import { AddMusicFilesButton } from '../phone/AddMusicFilesButton';
 import { PhoneLibraryGate } from '../phone/PhoneLibraryGate';
 import { summarizeAlbum } from './albumRows';
 import { AlbumView } from './AlbumView';
@@ -90,6 +92,7 @@ export function BrowseScreen({ route, navigation }) {
       title={album?.title ?? route.params.container.title}
       wifiRequirement={isPhone ? 'never' : 'always'}
       hasMiniPlayer
+      headerActions={isPhone && content.section && <AddMusicFilesButton />}
       backdrop={
         <ArtBackdrop
           uri={album?.thumbnailUrl}
@@ -101,7 +104,7 @@ export function BrowseScreen({ route, navigation }) {
         selection.isActive && (
           <SelectionBar
             selection={selection}
-            canAddToPlaylist={!isRemovable(container)}
+            canAddToPlaylist={canSaveInPlaylist(container)}
             onAddToPlaylist={tracks => setPlaylistSelection({ tracks })}
           />
         )

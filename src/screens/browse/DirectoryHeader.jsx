@@ -19,6 +19,7 @@ import { getRangeObjects } from '../../library/paging/readRange';
 import { checkSearchSupport } from '../../library/search/searchThunks';
 import { isSourceRoot } from '../../library/sourceRoot';
 import { selectSourceName } from '../../library/sourceSelectors';
+import { ScanProgress } from '../phone/ScanProgress';
 import { PlayButtons } from './PlayButtons';
 import { SectionControl } from './SectionControl';
 
@@ -133,6 +134,9 @@ export function DirectoryHeader({
         <View style={styles.actions}>
           <PlayButtons container={container} onShowActions={showActions} />
         </View>
+      )}
+      {isTopLevel && container.sourceType === 'phone' && (
+        <ScanProgress label="Adding new music" />
       )}
       {isBrowsing && totalCount > slotCount && (
         <Banner

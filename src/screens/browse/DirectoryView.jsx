@@ -91,7 +91,7 @@ export function DirectoryView({ content, selection, onPress, onShowActions }) {
         {snapshot.error ? (
           <ListingErrorState {...errorProps} />
         ) : (
-          <EmptyContainerState onRefresh={listing.refresh} />
+          <EmptyContainerState onRefresh={content.refresh} />
         )}
       </View>
     );
@@ -129,7 +129,7 @@ export function DirectoryView({ content, selection, onPress, onShowActions }) {
           showsVerticalScrollIndicator={!hasLetterIndex}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
-          refreshControl={useRefreshControl(listing.refresh)}
+          refreshControl={useRefreshControl(content.refresh)}
           contentContainerStyle={[
             styles.growing,
             { paddingBottom: bottomPadding },

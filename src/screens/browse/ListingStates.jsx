@@ -39,7 +39,7 @@ function describeListingError({ error, container, hostName }) {
         title: 'Reading the disc',
         message: 'Its tracks will appear in a moment.',
       };
-    case 'replaced':
+    case 'notFound':
       return {
         icon: RefreshCw,
         title: 'This has moved',
@@ -75,7 +75,7 @@ export function ListingErrorState({ container, error, onRetry }) {
   let action;
   if (canRetry) {
     action = { label: 'Retry', icon: RefreshCw, onPress: onRetry };
-  } else if (error.code === 'replaced') {
+  } else if (error.code === 'notFound') {
     action = { label: 'Go back', onPress: () => navigation.goBack() };
   }
   return <EmptyState {...description} action={action} />;

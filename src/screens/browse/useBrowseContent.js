@@ -3,6 +3,7 @@ import { useDispatch } from 'react-redux';
 import { useIsOnScreen } from '../../hooks/useIsOnScreen';
 import { isRemovable } from '../../library/containerKinds';
 import { openListing } from '../../library/libraryThunks';
+import { refreshPhoneLibrary } from '../../library/phone/phoneLibraryThunks';
 import { getDefaultSection, loadSections } from '../../library/sections';
 import { isSourceRoot } from '../../library/sourceRoot';
 
@@ -49,12 +50,12 @@ export function useBrowseContent(routeContainer) {
   const container = section?.container ?? routeContainer;
   const { listing, snapshot } = useListing(container);
   const firstPage = snapshot.pages.get(0);
-  const isReplaced = snapshot.error?.code === 'replaced';
+  const hasMoved = snapshot.error?.code === 'notFound';
 
   // Each new first page may follow a change on the server. Unless it does, the
   // sections come from the page cache.
   useEffect(() => {
-    if (!canHaveSections || !(firstPage || isReplaced)) {
+    if (!canHaveSections || !(firstPage || hasMoved)) {
       return undefined;
     }
     const controller = new AbortController();
@@ -74,9 +75,16 @@ export function useBrowseContent(routeContainer) {
     }
     updateSections();
     return () => controller.abort();
-  }, [canHaveSections, dispatch, firstPage, isReplaced, routeContainer]);
+  }, [canHaveSections, dispatch, firstPage, hasMoved, routeContainer]);
+
+  function refresh() {
+    return container.sourceType === 'phone'
+      ? dispatch(refreshPhoneLibrary())
+      : listing.refresh();
+  }
 
   return {
+    refresh,
     container,
     title: section?.title ?? container.title,
     listing,

@@ -37,10 +37,23 @@ function describeProgress(searches) {
     : '';
 }
 
+/** Keeps a server that goes offline, so that its failure is shown. */
+function useSearchableRoots() {
+  const onlineRoots = useSelector(selectSearchableRoots);
+  const [roots, setRoots] = useState(onlineRoots);
+  const newRoots = onlineRoots.filter(
+    ({ id }) => !roots.some(root => root.id === id),
+  );
+  if (newRoots.length > 0) {
+    setRoots([...roots, ...newRoots]);
+  }
+  return roots;
+}
+
 function SearchContent({ onShowActions }) {
   const { pageMargin } = useLayout();
   const { onScroll, bottomPadding } = useScreenScroll();
-  const roots = useSelector(selectSearchableRoots);
+  const roots = useSearchableRoots();
   const [query, setQuery] = useState('');
   const search = useSearch(roots, query);
   const results = useResultList({ ...search, query, onShowActions });
