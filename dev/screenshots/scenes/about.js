@@ -1,10 +1,14 @@
-export const scenes = [
-  {
-    name: 'about',
-    async run({ start, navigate, getText }) {
-      await start();
-      await navigate('About');
-      await getText('Private').waitFor();
-    },
+const createAboutScene = (name, ...buttonNames) => ({
+  name,
+  async run({ start, navigate, tap }) {
+    await start();
+    await navigate('About');
+    await tap(...buttonNames);
   },
+});
+
+export const scenes = [
+  createAboutScene('about-summary'),
+  createAboutScene('about-licences', 'Open-source licences'),
+  createAboutScene('about-licence-text', 'Open-source licences', /^@babel/),
 ];

@@ -1,3 +1,4 @@
 import { AboutScreen } from './AboutScreen';
+import { LicencesScreen } from './LicencesScreen';
 
-export const aboutRoutes = { About: AboutScreen };
+export const aboutRoutes = { About: AboutScreen, Licences: LicencesScreen };
