@@ -1,11 +1,13 @@
-import { createNodePlatform } from '../../dev/node/createNodePlatform';
 import { collectContainerTracks } from '../../src/library/collectContainerTracks';
 import { openListing } from '../../src/library/libraryThunks';
 import { getObjectAt } from '../../src/library/listing/createContainerListing';
 import { writeSilentFiles } from './support/audioFiles';
 import { setUpTestNetwork } from './support/setUpTestNetwork';
-import { findContainer, startApp } from './support/startApp';
-import { waitUntil } from './support/waitUntil';
+import {
+  createTestPlatform,
+  findContainer,
+  startApp,
+} from './support/startApp';
 
 const getTitles = objects => objects.map(({ title }) => title);
 
@@ -20,7 +22,7 @@ describe('a 10,000-track MiniDLNA directory', () => {
   });
 
   async function createListing() {
-    const platform = createNodePlatform({ localAddress: network.address });
+    const platform = createTestPlatform();
     const requestSpy = jest.spyOn(platform.http, 'request');
     const store = await startApp({ server: network.minidlna, platform });
     const container = await findContainer(network.minidlna, [
@@ -105,8 +107,10 @@ describe('albums', () => {
   async function listAlbumTitles(programName, album) {
     const server = network[programName];
     const store = await startApp({ server });
-    const container = await waitUntil(() =>
-      findContainer(server, [...ALBUM_PATHS[programName], album], 'album'),
+    const container = await findContainer(
+      server,
+      [...ALBUM_PATHS[programName], album],
+      'album',
     );
     return getTitles(await store.dispatch(collectContainerTracks(container)));
   }
@@ -120,6 +124,7 @@ describe('albums', () => {
     },
   );
 
+  // Gerbera 1.1 sends no disc number and ignores SortCriteria, so its disc order is unknown.
   test.each(['minidlna', 'rygelServer'])(
     'a two-disc set on %s is in disc order',
     async programName => {

@@ -1,3 +1,6 @@
+import fs from 'fs';
+import os from 'os';
+import path from 'path';
 import { createNodePlatform } from '../../../dev/node/createNodePlatform';
 import { activateDevice } from '../../../src/devices/deviceThunks';
 import { addDeviceByUrl } from '../../../src/devices/discoveryThunks';
@@ -6,11 +9,26 @@ import { createStore } from '../../../src/store/createStore';
 import { getTestAddress } from './testAddress';
 
 const runningStores = new Set();
+const dataDirectories = [];
 
 afterEach(async () => {
   await Promise.all([...runningStores].map(store => store.stop()));
   runningStores.clear();
+  dataDirectories
+    .splice(0)
+    .forEach(directory => fs.rmSync(directory, { recursive: true }));
 });
+
+/** A Node platform on the test network, whose files last until the test ends. */
+export function createTestPlatform(options) {
+  const dataDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'faceplate-'));
+  dataDirectories.push(dataDirectory);
+  return createNodePlatform({
+    localAddress: getTestAddress(),
+    dataDirectory,
+    ...options,
+  });
+}
 
 /**
  * Starts the app's store on real sockets until the test ends, with `server`
@@ -19,7 +37,7 @@ afterEach(async () => {
 export async function startApp({
   server,
   renderer,
-  platform = createNodePlatform({ localAddress: getTestAddress() }),
+  platform = createTestPlatform(),
 } = {}) {
   const store = createStore(platform);
   runningStores.add(store);
