@@ -4,10 +4,11 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
   selectActiveDevice,
-  selectConnectionStatus,
+  selectActiveDeviceStatus,
 } from '../../devices/deviceSelectors';
 import { COMPACT_FONT_SCALE, radii, sizes } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
+import { describePowerState } from '../device/deviceLabels';
 import { Icon } from '../ui/Icon';
 import { PressableScale } from '../ui/PressableScale';
 import { StatusDot } from '../ui/StatusDot';
@@ -34,24 +35,18 @@ export function HeaderChip({ name, label, dotColor, onPress }) {
   );
 }
 
-function getDotColor(device, connectionStatus) {
-  if (connectionStatus === 'unreachable') {
-    return 'danger';
-  }
-  const isOn = connectionStatus === 'connected' && device.power !== 'standby';
-  return isOn ? 'success' : undefined;
-}
-
 /** Names the active device and opens the device picker. */
 export function DeviceChip() {
   const navigation = useNavigation();
   const device = useSelector(selectActiveDevice);
-  const connectionStatus = useSelector(selectConnectionStatus);
+  const dotColor = useSelector(
+    state => describePowerState(selectActiveDeviceStatus(state)).color,
+  );
   return (
     <HeaderChip
       name={device?.name ?? 'Choose device'}
       label={device ? `Change device, now ${device.name}` : 'Choose device'}
-      dotColor={device ? getDotColor(device, connectionStatus) : undefined}
+      dotColor={device ? dotColor : undefined}
       onPress={() => navigation.navigate('DevicePicker', {}, { pop: true })}
     />
   );
