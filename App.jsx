@@ -14,7 +14,7 @@ import {
   createNavigationTheme,
   createPaperTheme,
 } from './src/theme/libraryThemes';
-import { useTheme } from './src/theme/useTheme';
+import { ThemeContext, useSystemTheme } from './src/theme/useTheme';
 
 /** The whole user interface, over a started `store` from createStore. */
 export function App({
@@ -22,23 +22,28 @@ export function App({
   navigationRef,
   initialMetrics = initialWindowMetrics,
 }) {
-  const theme = useTheme();
+  const theme = useSystemTheme();
   const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   return (
     <Provider store={store}>
       <GestureHandlerRootView>
         <SafeAreaProvider initialMetrics={initialMetrics}>
-          <ThemeProvider theme={paperTheme}>
-            <StatusBar
-              barStyle={theme.isDark ? 'light-content' : 'dark-content'}
-            />
-            <ErrorBoundary>
-              <NavigationContainer ref={navigationRef} theme={navigationTheme}>
-                <AppLayout />
-              </NavigationContainer>
-            </ErrorBoundary>
-          </ThemeProvider>
+          <ThemeContext value={theme}>
+            <ThemeProvider theme={paperTheme}>
+              <StatusBar
+                barStyle={theme.isDark ? 'light-content' : 'dark-content'}
+              />
+              <ErrorBoundary>
+                <NavigationContainer
+                  ref={navigationRef}
+                  theme={navigationTheme}
+                >
+                  <AppLayout />
+                </NavigationContainer>
+              </ErrorBoundary>
+            </ThemeProvider>
+          </ThemeContext>
         </SafeAreaProvider>
       </GestureHandlerRootView>
     </Provider>

@@ -25,31 +25,27 @@ export function AppLayout() {
   );
 
   return (
-    <>
-      <OverlayHost>
-        <View style={styles.window}>
-          <View
-            aria-hidden={isTwoPane && isPaneExpanded}
-            style={[
-              styles.stack,
-              { width: stackWidth, marginLeft: insets.left },
-            ]}
-          >
-            <RouteTitlesProvider>
-              <RootStack />
-            </RouteTitlesProvider>
-          </View>
-          {isTwoPane && (
-            <PlayerPane
-              isExpanded={isPaneExpanded}
-              onExpandedChange={setIsPaneExpanded}
-            />
-          )}
+    <OverlayHost
+      renderAbove={hasOpenOverlay => <ToastHost isAtTop={hasOpenOverlay} />}
+    >
+      <View style={styles.window}>
+        <View
+          aria-hidden={isTwoPane && isPaneExpanded}
+          style={[styles.stack, { width: stackWidth, marginLeft: insets.left }]}
+        >
+          <RouteTitlesProvider>
+            <RootStack />
+          </RouteTitlesProvider>
         </View>
-        <AmplifierVolumeDialog />
-      </OverlayHost>
-      <ToastHost />
-    </>
+        {isTwoPane && (
+          <PlayerPane
+            isExpanded={isPaneExpanded}
+            onExpandedChange={setIsPaneExpanded}
+          />
+        )}
+      </View>
+      <AmplifierVolumeDialog />
+    </OverlayHost>
   );
 }
 

@@ -61,32 +61,42 @@ function ToastMessage() {
 
 const TOAST_CONFIG = { message: () => <ToastMessage /> };
 
-/** Shows the store's messages one at a time, while the app is in front. */
-export function ToastHost() {
+/**
+ * Shows the store's messages one at a time, while the app is in front: above
+ * the mini player, or with `isAtTop` clear of an open sheet.
+ */
+export function ToastHost({ isAtTop }) {
   const dispatch = useDispatch();
-  const message = useSelector(selectVisibleMessage);
-  const isAppActive = useSelector(selectIsAppActive);
-  const { bottomInset } = useLayout();
+  const visibleMessage = useSelector(selectVisibleMessage);
+  const message = useSelector(selectIsAppActive) ? visibleMessage : null;
+  const { topInset, bottomInset } = useLayout();
   const animationMs = useReducedMotion() ? 0 : 320;
 
   useEffect(() => {
-    if (message === null || !isAppActive) {
+    if (message === null) {
       Toast.hide();
-      return undefined;
+      return;
     }
-    const dismiss = () => dispatch(dismissMessage(message.id));
     Toast.show({
       type: 'message',
-      position: 'bottom',
+      position: isAtTop ? 'top' : 'bottom',
       autoHide: false,
       swipeable: false,
+      topOffset: topInset + 8,
       bottomOffset: bottomInset + sizes.miniPlayer + 10,
       animationConfig: { type: 'timing', duration: animationMs },
     });
+  }, [animationMs, bottomInset, isAtTop, message, topInset]);
+
+  useEffect(() => {
+    if (message === null) {
+      return undefined;
+    }
     AccessibilityInfo.announceForAccessibility(message.text);
+    const dismiss = () => dispatch(dismissMessage(message.id));
     const timer = setTimeout(dismiss, getDurationMs(message));
     return () => clearTimeout(timer);
-  }, [animationMs, bottomInset, dispatch, isAppActive, message]);
+  }, [dispatch, message]);
 
   return <Toast config={TOAST_CONFIG} type="message" position="bottom" />;
 }

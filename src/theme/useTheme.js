@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { palettes } from './tokens';
 
@@ -6,8 +7,15 @@ const themes = {
   dark: { name: 'dark', isDark: true, colors: palettes.dark },
 };
 
-/** Returns `{name, isDark, colors}` for the system's colour scheme. */
+export const ThemeContext = createContext(themes.light);
+
+/** Returns `{name, isDark, colors}`. */
 export function useTheme() {
+  return useContext(ThemeContext);
+}
+
+/** Returns the value for ThemeContext, which follows the system. */
+export function useSystemTheme() {
   return useColorScheme() === 'dark' ? themes.dark : themes.light;
 }
 

@@ -31,14 +31,13 @@ afterEach(stopApps);
 
 /** Advances Jest's fake timers, or waits when the timers are real. */
 export async function advanceTime(durationMs) {
-  const usesFakeTimers = 'clock' in setTimeout;
+  if (!('clock' in setTimeout)) {
+    await new Promise(resolve => setTimeout(resolve, durationMs));
+    return;
+  }
   for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += TIME_STEP_MS) {
     const stepMs = Math.min(TIME_STEP_MS, durationMs - elapsedMs);
-    await act(() =>
-      usesFakeTimers
-        ? jest.advanceTimersByTimeAsync(stepMs)
-        : new Promise(resolve => setTimeout(resolve, stepMs)),
-    );
+    await act(() => jest.advanceTimersByTimeAsync(stepMs));
   }
 }
 

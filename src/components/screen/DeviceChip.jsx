@@ -56,6 +56,7 @@ const useStyles = createThemedStyles(colors => ({
   target: {
     height: sizes.touchTarget,
     maxWidth: '48%',
+    flexShrink: 1,
     justifyContent: 'center',
     paddingHorizontal: 6,
   },

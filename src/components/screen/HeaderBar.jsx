@@ -39,6 +39,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 2,
     zIndex: 1,
   },
-  title: { flex: 1, paddingRight: 4 },
-  rootTitle: { paddingLeft: 18 },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 0, paddingRight: 4 },
+  rootTitle: { flexBasis: 'auto', flexShrink: 0, paddingLeft: 18 },
 });

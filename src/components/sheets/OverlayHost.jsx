@@ -10,9 +10,9 @@ const OpenCountContext = createContext(null);
 
 /**
  * Draws sheets and dialogs above `children`, which screen readers cannot reach
- * while one is open.
+ * while one is open. `renderAbove(hasOpenOverlay)` is drawn above them all.
  */
-export function OverlayHost({ children }) {
+export function OverlayHost({ renderAbove, children }) {
   const [openCount, setOpenCount] = useState(0);
   return (
     <OpenCountContext value={setOpenCount}>
@@ -21,6 +21,7 @@ export function OverlayHost({ children }) {
           {children}
         </View>
       </Portal.Host>
+      {renderAbove(openCount > 0)}
     </OpenCountContext>
   );
 }
