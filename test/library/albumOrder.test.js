@@ -1,4 +1,7 @@
-import { orderAlbumTracks } from '../../src/library/paging/albumOrder';
+import {
+  groupDiscsByObjectId,
+  orderAlbumTracks,
+} from '../../src/library/paging/albumOrder';
 import { createAlbumTracks } from '../fakes/mediaServer/tracks';
 import { buildTrack } from './support/memorySource';
 import { loadFirstPage, startLibrary } from './support/startLibrary';
@@ -67,4 +70,20 @@ test('gives each track the titles of its containers', async () => {
   const { tracks } = await loadAlbum({ tracks: TWO_DISCS });
 
   expect(tracks[0].containerTitlePath).toEqual(['Album', 'Test Album']);
+});
+
+test('separates interleaved discs by the order in which they were scanned', () => {
+  const tracks = buildNumberedTracks([2, 1, 3, 2, 1]).reverse();
+
+  expect(groupDiscsByObjectId(tracks).map(track => track.objectId)).toEqual([
+    '1',
+    '0',
+    '2',
+    '4',
+    '3',
+  ]);
+});
+
+test('does not guess discs when the scan order mixes them', () => {
+  expect(groupDiscsByObjectId(buildNumberedTracks([2, 2, 1, 1]))).toBeNull();
 });

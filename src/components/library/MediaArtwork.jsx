@@ -1,3 +1,4 @@
+import Disc from 'lucide-react-native/icons/disc-3';
 import Folder from 'lucide-react-native/icons/folder';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import Tag from 'lucide-react-native/icons/tag';
@@ -17,7 +18,7 @@ export function MediaArtwork({ object, size = 48, ...props }) {
     <Artwork
       uri={isThumbnail ? thumbnailUrl : (artUrl ?? thumbnailUrl)}
       title={album ?? title}
-      icon={CONTAINER_ICONS[containerType]}
+      icon={object.sourceType === 'cd' ? Disc : CONTAINER_ICONS[containerType]}
       size={size}
       radius={containerType === 'artist' ? size / 2 : cornerRadius}
       {...props}

@@ -17,7 +17,9 @@ import { getSelectionProps, SelectionMark } from './SelectionMark';
 
 function selectIsCurrent(state, object) {
   const track = selectNowPlayingTrack(state);
-  return track !== null && getFileKey(track) === getFileKey(object);
+  return (
+    track?.title === object.title && getFileKey(track) === getFileKey(object)
+  );
 }
 
 function TrackNumber({ number, isCurrent }) {

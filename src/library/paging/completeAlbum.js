@@ -1,5 +1,5 @@
-import { orderAlbumTracks } from './albumOrder';
-import { getRangeObjects, readNextRange, readRange } from './readRange';
+import { groupDiscsByObjectId, orderAlbumTracks } from './albumOrder';
+import { getRangeTracks, readNextRange, readRange } from './readRange';
 
 /** A larger album, such as "Unknown Album", is paged in the source's order. */
 const MAX_ALBUM_TRACK_COUNT = 500;
@@ -16,7 +16,7 @@ async function readInServerTrackOrder(source, album, { count, signal }) {
     sortCriteria: `+${TRACK_NUMBER_FIELD}`,
     signal,
   });
-  return orderAlbumTracks(getRangeObjects(range));
+  return orderAlbumTracks(getRangeTracks(range));
 }
 
 /**
@@ -43,12 +43,11 @@ export async function completeAlbum(source, album, firstRange, { signal }) {
   const tracks = objects.filter(({ kind }) => kind === 'track');
   const orderedTracks =
     orderAlbumTracks(tracks) ??
-    (
-      await readInServerTrackOrder(source, album, {
-        count: slots.length,
-        signal,
-      })
-    )?.filter(({ kind }) => kind === 'track') ??
+    (await readInServerTrackOrder(source, album, {
+      count: slots.length,
+      signal,
+    })) ??
+    groupDiscsByObjectId(tracks) ??
     tracks;
   return {
     ...firstRange,

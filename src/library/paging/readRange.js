@@ -83,6 +83,10 @@ export function getRangeObjects(range) {
   return range.slots.filter(Boolean);
 }
 
+export function getRangeTracks(range) {
+  return range.slots.filter(slot => slot?.kind === 'track');
+}
+
 /** Reads the `count` children that follow `range`. */
 export function readNextRange(source, container, range, options) {
   return readRange(source, container, {

@@ -1,4 +1,5 @@
-import { getFileKey } from '../traversal/traversalRules';
+import { isAggregateContainer } from '../containerKinds';
+import { createFirstVisitFilter } from '../traversal/traversalRules';
 
 /**
  * @typedef {object} SearchResults
@@ -6,6 +7,7 @@ import { getFileKey } from '../traversal/traversalRules';
  * @property {object[]} albums
  * @property {object[]} tracks
  * @property {object[]} [directories] Other containers, found by a filter.
+ * @property {boolean} [isTruncated] The source may hold more matches.
  */
 
 /** @type {SearchResults} */
@@ -31,15 +33,17 @@ export function groupObjects(objects) {
 
 /** Keeps the first of the copies that a server lists under several views. */
 export function removeDuplicates(objects) {
-  const objectsByKey = new Map();
+  const containersByKey = new Map();
   for (const object of objects) {
-    const key =
-      object.kind === 'track'
-        ? getFileKey(object)
-        : [object.containerType, object.title, object.artist].join('\n');
-    if (!objectsByKey.has(key)) {
-      objectsByKey.set(key, object);
+    const key = [object.containerType, object.title, object.artist].join('\n');
+    if (object.kind === 'container' && !containersByKey.has(key)) {
+      containersByKey.set(key, object);
     }
   }
-  return [...objectsByKey.values()];
+  const containers = [...containersByKey.values()];
+  const tracks = objects.filter(({ kind }) => kind === 'track');
+  return [
+    ...containers.filter(container => !isAggregateContainer(container)),
+    ...tracks.filter(createFirstVisitFilter()),
+  ];
 }

@@ -33,14 +33,28 @@ const GROUPS = [
   },
 ];
 
-/** MiniDLNA ignores the case of ASCII letters only. */
+const ENTITY_PATTERNS = {
+  '&': '%amp;',
+  '<': '%lt;',
+  '>': '%gt;',
+  '"': '%quot;',
+};
+
+/**
+ * MiniDLNA ignores the case of ASCII letters only. It also stores tags with
+ * XML entities, which only its `%` wildcard can match.
+ */
 function listSpellings(word) {
-  if (/^[ -~]+$/.test(word)) {
-    return [word];
-  }
   const lowercase = word.toLowerCase();
   const capitalized = lowercase[0].toUpperCase() + lowercase.slice(1);
-  return [...new Set([word, lowercase, capitalized, word.toUpperCase()])];
+  const cases = /^[ -~]+$/.test(word)
+    ? [word]
+    : [word, lowercase, capitalized, word.toUpperCase()];
+  const escaped = word.replace(
+    /[&<>"]/g,
+    character => ENTITY_PATTERNS[character],
+  );
+  return [...new Set([...cases, escaped])];
 }
 
 function buildWordConditions(query, fields) {
@@ -79,8 +93,14 @@ export async function searchServer({
       );
     }
     const criteria = joinWithAnd(conditions);
-    const { objects } = await sendSearch({ criteria, requestedCount });
-    return groupObjects(removeDuplicates(objects));
+    const { objects, returnedCount, totalCount } = await sendSearch({
+      criteria,
+      requestedCount,
+    });
+    return {
+      ...groupObjects(removeDuplicates(objects)),
+      isTruncated: totalCount > returnedCount,
+    };
   }
 
   if (!hasCapability(capabilities, 'upnp:class')) {
@@ -89,7 +109,11 @@ export async function searchServer({
   let results = NO_RESULTS;
   for (const group of GROUPS) {
     const groups = await findObjects(group);
-    results = { ...results, [group.name]: groups[group.name] };
+    results = {
+      ...results,
+      [group.name]: groups[group.name],
+      isTruncated: results.isTruncated || groups.isTruncated,
+    };
     onResults?.(results);
   }
   return results;

@@ -1,5 +1,7 @@
 import { forEachRange } from '../paging/forEachRange';
 import { getRangeObjects } from '../paging/readRange';
+import { loadSections } from '../sections';
+import { getSourceRoot } from '../sourceRoot';
 import { createQueryMatcher } from './queryMatching';
 import { groupObjects, NO_RESULTS } from './searchResults';
 
@@ -29,7 +31,38 @@ async function filterContainer(services, container, options) {
       return matches.length < MAX_FILTER_MATCH_COUNT;
     },
   });
-  return groupObjects(matches);
+  return {
+    ...groupObjects(matches),
+    isTruncated: matches.length >= MAX_FILTER_MATCH_COUNT,
+  };
+}
+
+/** Rygel's Search finds an artist's tracks, but never the artist or an album. */
+function isMissingContainers({ artists, albums, tracks }, query) {
+  const matchesQuery = createQueryMatcher(query);
+  return (
+    artists.length + albums.length === 0 &&
+    tracks.some(({ artist, album }) =>
+      [artist, album].some(title => matchesQuery({ title })),
+    )
+  );
+}
+
+/** Thunk that resolves with the matching `artists` and `albums` of the source's sections. */
+function filterSections(container, { query, signal }) {
+  return async (dispatch, getState, services) => {
+    const root = getSourceRoot(container);
+    const sections = await dispatch(loadSections(root, { signal }));
+    async function filterSection(label) {
+      const section = sections.find(candidate => candidate.label === label);
+      return section
+        ? filterContainer(services, section.container, { query, signal })
+        : NO_RESULTS;
+    }
+    const { artists } = await filterSection('Artist');
+    const { albums } = await filterSection('Album');
+    return { artists, albums };
+  };
 }
 
 /**
@@ -43,6 +76,9 @@ export function searchSource(container, { canFilter, ...options }) {
       return canFilter ? filterContainer(services, container, options) : null;
     }
     const source = services.librarySources.getSource(container);
-    return { ...NO_RESULTS, ...(await source.search(options)) };
+    const results = { ...NO_RESULTS, ...(await source.search(options)) };
+    return isMissingContainers(results, options.query)
+      ? { ...results, ...(await dispatch(filterSections(container, options))) }
+      : results;
   };
 }

@@ -15,7 +15,7 @@ export async function traverseInOrder(
   { signal, onTracks },
 ) {
   const source = librarySources.getSource(rootContainer);
-  const isFirstVisit = createFirstVisitFilter(rootContainer);
+  const isFirstVisit = createFirstVisitFilter([rootContainer.id]);
   let isStopped = false;
 
   function emitTracks(tracks) {

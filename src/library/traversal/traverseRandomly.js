@@ -25,7 +25,7 @@ export async function traverseRandomly(
   { signal, onTracks, random = Math.random },
 ) {
   const source = librarySources.getSource(rootContainer);
-  const isFirstVisit = createFirstVisitFilter(rootContainer);
+  const isFirstVisit = createFirstVisitFilter([rootContainer.id]);
   // An entry without `pageIndex` is a container whose size is not known yet.
   const pendingEntries = [{ container: rootContainer, depth: 0 }];
   const aggregateEntries = [];

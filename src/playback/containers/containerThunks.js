@@ -1,7 +1,7 @@
 import { collectContainerTracks } from '../../library/collectContainerTracks';
 import { MAX_COLLECTED_TRACK_COUNT } from '../../library/libraryLimits';
 import { forEachRange } from '../../library/paging/forEachRange';
-import { getRangeObjects, readRange } from '../../library/paging/readRange';
+import { getRangeTracks, readRange } from '../../library/paging/readRange';
 import { selectSourceHostName } from '../../library/sourceSelectors';
 import { traverseInOrder } from '../../library/traversal/traverseInOrder';
 import { traverseRandomly } from '../../library/traversal/traverseRandomly';
@@ -17,9 +17,6 @@ const PRECEDING_RANGE_SIZE = 200;
 const LIMIT_TEXT = `The queue holds up to ${formatNumber(
   MAX_QUEUE_LENGTH,
 )} tracks.`;
-
-const getTracks = range =>
-  getRangeObjects(range).filter(({ kind }) => kind === 'track');
 
 function reportError(error, container) {
   return (dispatch, getState) => {
@@ -79,7 +76,7 @@ export function playContainer(container, { shuffle = false } = {}) {
  * that `container` holds directly: those after it first.
  */
 export function playFromRow({ container, page, track }) {
-  const startIndex = getTracks(page).indexOf(track);
+  const startIndex = getRangeTracks(page).indexOf(track);
   return runQueueFill(
     container,
     { startIndex },
@@ -88,7 +85,7 @@ export function playFromRow({ container, page, track }) {
       await forEachRange(source, container, {
         firstRange: page,
         signal,
-        onRange: range => filler.append(getTracks(range)),
+        onRange: range => filler.append(getRangeTracks(range)),
       });
       let endIndex = page.startingIndex;
       let hasCapacity = filler.flush();
@@ -99,7 +96,7 @@ export function playFromRow({ container, page, track }) {
           count: endIndex - startingIndex,
           signal,
         });
-        hasCapacity = filler.prepend(getTracks(range));
+        hasCapacity = filler.prepend(getRangeTracks(range));
         endIndex = startingIndex;
       }
     },

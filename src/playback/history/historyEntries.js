@@ -1,3 +1,4 @@
+import { orderAlbumTracks } from '../../library/paging/albumOrder';
 import { getSourceKey } from '../../library/sourceRoot';
 
 /**
@@ -23,13 +24,6 @@ function isOnSameAlbum(track, other) {
   );
 }
 
-function compareAlbumPositions(left, right) {
-  return (
-    (left.discNumber ?? 1) - (right.discNumber ?? 1) ||
-    (left.trackNumber ?? 0) - (right.trackNumber ?? 0)
-  );
-}
-
 /** Returns the artist that `tracks` share, or "Various artists". */
 export function getSharedArtist(tracks) {
   const artists = new Set(
@@ -52,11 +46,13 @@ export function createHistoryEntry(track, queuedTracks) {
   const albumTracks = [...queuedTracks, track].filter(other =>
     isOnSameAlbum(track, other),
   );
-  const tracks = [
+  const uniqueTracks = [
     ...new Map(albumTracks.map(other => [other.id, other])).values(),
-  ]
-    .sort(compareAlbumPositions)
-    .slice(0, MAX_ENTRY_TRACK_COUNT);
+  ];
+  const tracks = (orderAlbumTracks(uniqueTracks) ?? uniqueTracks).slice(
+    0,
+    MAX_ENTRY_TRACK_COUNT,
+  );
   const id = [getSourceKey(track), track.album, getSharedArtist(tracks)];
   return { id: id.join('\n'), tracks };
 }

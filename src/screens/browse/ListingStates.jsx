@@ -100,7 +100,7 @@ export function EmptyContainerState({ onRefresh }) {
     <EmptyState
       icon={FolderOpen}
       title="No music here"
-      message="If you’ve just added some, it can take a few minutes to appear."
+      message="This folder is empty, or holds only other kinds of files."
       secondaryAction={{
         label: 'Refresh',
         icon: RefreshCw,

@@ -7,22 +7,23 @@ import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { Text } from '../../components/ui/Text';
 import { useLayout } from '../../hooks/useLayout';
-import { formatNumber, joinDetails } from '../../lib/formatting';
+import { joinDetails } from '../../lib/formatting';
 import { selectSourceName } from '../../library/sourceSelectors';
 import { describeError } from '../../messages/describeError';
 import { sizes } from '../../theme/tokens';
 
-export function ResultHeading({ title, expandableCount, onExpand }) {
+export function ResultHeading({ title, isCollapsed, onExpand }) {
   const { pageMargin } = useLayout();
   return (
     <View style={[styles.heading, { marginHorizontal: pageMargin }]}>
       <Text role="heading" variant="titleLarge" style={styles.title}>
         {title}
       </Text>
-      {expandableCount !== null && (
+      {isCollapsed && (
         <Button
           variant="text"
-          label={`Show all ${formatNumber(expandableCount)}`}
+          label="Show more"
+          aria-label={`Show more ${title.toLowerCase()}`}
           style={styles.expand}
           onPress={onExpand}
         />
@@ -49,6 +50,19 @@ export function ResultRow({ object, showsSource, ...props }) {
   );
 }
 
+export function TruncationNote() {
+  return (
+    <Text
+      variant="caption"
+      color="textSecondary"
+      isCentered
+      style={styles.note}
+    >
+      There are more matches. Add a word to narrow them down.
+    </Text>
+  );
+}
+
 export function SearchFailure({ container, error, onRetry }) {
   const { pageMargin } = useLayout();
   const sourceName = useSelector(state => selectSourceName(state, container));
@@ -71,5 +85,6 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1 },
   expand: { marginRight: -12 },
+  note: { margin: sizes.pageMargin },
   failure: { marginBottom: 8 },
 });

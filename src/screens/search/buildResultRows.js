@@ -8,12 +8,16 @@ const GROUPS = [
 /**
  * Merges the results of `searches` into rows of type 'heading' and 'object'.
  * A long group is cut short unless `expandedGroupNames` holds it or it is the
- * only group; its heading then has an `expandableCount`.
+ * only group; its heading then has `isCollapsed` set.
  */
 export function buildResultRows(searches, expandedGroupNames) {
   const groups = GROUPS.map(group => ({
     ...group,
-    objects: searches.flatMap(({ results }) => results[group.name]),
+    // The source with the fewest matches leads, so a huge one buries no other.
+    objects: searches
+      .map(({ results }) => results[group.name])
+      .sort((left, right) => left.length - right.length)
+      .flat(),
   })).filter(({ objects }) => objects.length > 0);
 
   return groups.flatMap(({ name, title, collapsedCount, objects }) => {
@@ -29,7 +33,7 @@ export function buildResultRows(searches, expandedGroupNames) {
         type: 'heading',
         key: name,
         title,
-        expandableCount: isCollapsed ? objects.length : null,
+        isCollapsed,
       },
       ...visibleObjects.map((object, index) => ({
         type: 'object',

@@ -9,7 +9,12 @@ import { useLatestCallback } from '../../hooks/useLatestCallback';
 import { useLayout } from '../../hooks/useLayout';
 import { playTracks } from '../../playback/queueThunks';
 import { buildResultRows } from './buildResultRows';
-import { ResultHeading, ResultRow, SearchFailure } from './ResultRows';
+import {
+  ResultHeading,
+  ResultRow,
+  SearchFailure,
+  TruncationNote,
+} from './ResultRows';
 
 const NO_GROUP_NAMES = [];
 
@@ -24,12 +29,16 @@ export function useResultList({ searches, retry, query, onShowActions }) {
   const [expandedGroupNames, setExpandedGroupNames] = useState(NO_GROUP_NAMES);
   useEffect(() => setExpandedGroupNames(NO_GROUP_NAMES), [query]);
 
+  const resultRows = buildResultRows(searches, expandedGroupNames);
+
   const pressObject = useLatestCallback(object => {
     Keyboard.dismiss();
     if (object.kind === 'container') {
       navigation.push('Browse', { container: object });
     } else {
-      const tracks = searches.flatMap(({ results }) => results.tracks);
+      const tracks = resultRows
+        .map(row => row.object)
+        .filter(other => other?.kind === 'track');
       dispatch(playTracks({ tracks, startIndex: tracks.indexOf(object) }));
     }
   });
@@ -42,10 +51,16 @@ export function useResultList({ searches, retry, query, onShowActions }) {
     .filter(({ status }) => status === 'failed')
     .map(search => ({ type: 'failure', key: search.container.id, ...search }));
 
+  const noteRows = searches.some(({ results }) => results.isTruncated)
+    ? [{ type: 'note', key: 'note' }]
+    : [];
+
   function renderRow({ item: { type, key, ...row } }) {
     switch (type) {
       case 'failure':
         return <SearchFailure {...row} onRetry={retry} />;
+      case 'note':
+        return <TruncationNote />;
       case 'heading':
         return (
           <ResultHeading
@@ -68,7 +83,7 @@ export function useResultList({ searches, retry, query, onShowActions }) {
   const marginStyle = { marginHorizontal: pageMargin };
   const isPending = searches.some(({ status }) => status === 'searching');
   return {
-    rows: [...failureRows, ...buildResultRows(searches, expandedGroupNames)],
+    rows: [...failureRows, ...resultRows, ...noteRows],
     renderRow,
     emptyState: isPending ? (
       <PlaceholderList style={marginStyle} />
