@@ -1,4 +1,7 @@
-import { selectQueue } from '../../src/playback/playbackSelectors';
+import {
+  selectIsQueueSuspended,
+  selectQueue,
+} from '../../src/playback/playbackSelectors';
 import { togglePlayPause } from '../../src/playback/playbackThunks';
 import { addTracksToQueue } from '../../src/playback/queueThunks';
 import { createAlbumTracks } from '../fakes/mediaServer/tracks';
@@ -117,7 +120,9 @@ export async function createSimulation(renderer, seed) {
     const endMs = Date.now() + durationMs;
     let audibleAtMs = Date.now();
     const isPlaying = () =>
-      simulation.getAudibleTrack() && simulation.app.getStatus() === 'playing';
+      simulation.getAudibleTrack() &&
+      simulation.app.getStatus() === 'playing' &&
+      !simulation.app.select(selectIsQueueSuspended);
     while (Date.now() < endMs || !isPlaying()) {
       await jest.advanceTimersByTimeAsync(STEP_MS);
       answerPlayPrompt();

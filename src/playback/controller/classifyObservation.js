@@ -30,7 +30,7 @@ import { STALL_TIMEOUT_MS, hasStartTimedOut } from './timeouts';
 
 const OVERRUN_SEC = 3;
 const ESTIMATED_OVERRUN_SEC = 10;
-const CONFIRMATION_TIMEOUT_MS = 4000;
+const CONFIRMATION_TIMEOUT_MS = 6000;
 const RESTART_DETECTION_WINDOW_MS = 11000;
 const MIN_RESTART_JUMP_SEC = 3;
 
@@ -95,15 +95,19 @@ function hasRestarted(session, { status, positionSec, atMs }) {
   );
 }
 
-/** Needs the device's own duration: wrong metadata must not cut a track short. */
+/** Wrong metadata must not cut short a track whose position is still moving. */
 function hasOverrun(session, { status, positionSec, durationSec, atMs }) {
-  if (status !== 'playing' || !durationSec || atMs < session.settleUntilMs) {
+  if (status !== 'playing' || atMs < session.settleUntilMs) {
     return false;
   }
-  const endSec = Math.max(durationSec, getDurationSec(session) ?? 0);
+  const endSec = Math.max(
+    durationSec ?? 0,
+    getDurationSec(session) ?? Infinity,
+  );
   const estimateSec = estimatePositionSec(session, atMs);
   if (!positionSec) {
     return (
+      session.isConfirmed &&
       !session.reportedPositionSec &&
       estimateSec > endSec + ESTIMATED_OVERRUN_SEC
     );
@@ -112,6 +116,7 @@ function hasOverrun(session, { status, positionSec, durationSec, atMs }) {
     positionSec === session.reportedPositionSec && positionSec >= endSec - 1;
   return (
     session.isConfirmed &&
+    (isStuckAtEnd || durationSec !== null) &&
     (isStuckAtEnd ? estimateSec : positionSec) >= endSec + OVERRUN_SEC
   );
 }

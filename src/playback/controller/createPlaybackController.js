@@ -28,8 +28,9 @@ export function createPlaybackController(context) {
   async function runCommand(command) {
     const commandedPlayer = player;
     if (commandedPlayer) {
-      await commandedPlayer.tasks.run(signal =>
-        command(commandedPlayer, signal),
+      await commandedPlayer.tasks.run(
+        signal => command(commandedPlayer, signal),
+        { isCommand: true },
       );
       commandedPlayer.poller.pollNow();
     }
@@ -43,6 +44,7 @@ export function createPlaybackController(context) {
       cue: entryId ? { entryId, positionSec } : null,
       isLoading: isLoading && entryId !== undefined,
       hasError: false,
+      isSuspended: false,
       failures: null,
       retriedEntryId: null,
       missedEntryId: null,

@@ -28,18 +28,19 @@ export function raceWithSignal(promise, signal) {
 export function createTaskQueue(onSettled) {
   const runSerially = createSerialQueue();
   let abortController = new AbortController();
-  let waitingCount = 0;
+  let waitingCommandCount = 0;
   let isClosed = false;
 
   /**
    * Runs `task(signal)` after the earlier tasks. Resolves with undefined if it
-   * is superseded.
+   * is superseded. A long task ends early while an `isCommand` task waits.
    */
-  function run(task) {
+  function run(task, { isCommand = false } = {}) {
     const { signal } = abortController;
-    waitingCount += 1;
+    const commandCount = isCommand ? 1 : 0;
+    waitingCommandCount += commandCount;
     return runSerially(async () => {
-      waitingCount -= 1;
+      waitingCommandCount -= commandCount;
       if (signal.aborted) {
         return undefined;
       }
@@ -69,5 +70,10 @@ export function createTaskQueue(onSettled) {
     supersede();
   }
 
-  return { run, supersede, close, hasWaitingTasks: () => waitingCount > 0 };
+  return {
+    run,
+    supersede,
+    close,
+    hasWaitingCommand: () => waitingCommandCount > 0,
+  };
 }

@@ -24,10 +24,10 @@ export function createTrackPreparer({ deviceId, dispatch, services }) {
   const isOnOtherDevice = track =>
     isSelfAdvancing(track.sourceType) && track.serverId !== deviceId;
 
-  function isFresh(track, checkedAtMs) {
+  function isFresh(track, checkedAtMs, maxAgeMs) {
     return (
       checkedAtMs !== null &&
-      Date.now() - checkedAtMs < RESULT_LIFETIME_MS &&
+      Date.now() - checkedAtMs < maxAgeMs &&
       checkedAtMs >= (changedAtMsByServerId.get(track.serverId) ?? 0)
     );
   }
@@ -51,17 +51,22 @@ export function createTrackPreparer({ deviceId, dispatch, services }) {
     return result;
   }
 
-  function getKnownResult({ track, browsedAtMs }) {
+  function getKnownResult({ track, browsedAtMs }, maxAgeMs) {
     const offlineAtMs = offlineAtMsByServerId.get(track.serverId);
     if (offlineAtMs !== undefined) {
-      const isRecent = Date.now() - offlineAtMs < OFFLINE_LIFETIME_MS;
+      const isRecent =
+        Date.now() - offlineAtMs < Math.min(OFFLINE_LIFETIME_MS, maxAgeMs);
       return isRecent ? { status: 'offline' } : null;
     }
     const lookup = lookupsByTrack.get(track);
     if (lookup) {
-      return isFresh(track, lookup.checkedAtMs) ? lookup.result : null;
+      return isFresh(track, lookup.checkedAtMs, maxAgeMs)
+        ? lookup.result
+        : null;
     }
-    return isFresh(track, browsedAtMs) ? { status: 'resolved', track } : null;
+    return isFresh(track, browsedAtMs, maxAgeMs)
+      ? { status: 'resolved', track }
+      : null;
   }
 
   async function publishPhoneTrack(track) {
@@ -74,12 +79,11 @@ export function createTrackPreparer({ deviceId, dispatch, services }) {
   }
 
   /**
-   * Sends no request for an entry that was browsed or checked recently, unless
-   * `isForced`.
+   * Sends no request for an entry that was browsed or checked within `maxAgeMs`.
    *
    * @returns {Promise<Preparation>}
    */
-  async function prepareEntry(entry, { isForced = false } = {}) {
+  async function prepareEntry(entry, { maxAgeMs = RESULT_LIFETIME_MS } = {}) {
     const { track } = entry;
     if (isOnOtherDevice(track)) {
       return { status: 'otherDevice' };
@@ -88,7 +92,7 @@ export function createTrackPreparer({ deviceId, dispatch, services }) {
       return { status: 'resolved', track };
     }
     const result =
-      (!isForced && getKnownResult(entry)) || (await lookUpTrack(track));
+      getKnownResult(entry, maxAgeMs) ?? (await lookUpTrack(track));
     const needsPublishing =
       result.status === 'resolved' &&
       track.sourceType === 'phone' &&

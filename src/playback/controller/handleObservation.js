@@ -24,7 +24,12 @@ import {
   getQueuePositionSec,
   listQueuedItems,
 } from './runtime';
-import { applyObservation, includesUri, matchesItem } from './session';
+import {
+  applyObservation,
+  hasPlausibleDuration,
+  includesUri,
+  matchesItem,
+} from './session';
 import { handleTrackFailure, startPlayback } from './startPlayback';
 import { MAX_OVERDUE_SEC } from './timeouts';
 import { sendPendingCommands } from './transportCommands';
@@ -110,6 +115,7 @@ function continueSession(player, observation, changes) {
     runtime.replacedItems = [];
   }
   if (runtime.session.isConfirmed && !wasConfirmed) {
+    runtime.reportsPosition ||= observation.positionSec > 0;
     confirmTrack(player);
   }
   return sendPendingCommands(player);
@@ -141,12 +147,16 @@ async function handleFailure(player, observation, signal) {
 /** A position that never moves is a quirk of some devices, and a failure on others. */
 async function handleUnconfirmedTrack(player, observation, signal) {
   const result = await raceWithSignal(probeTrack(player), signal);
-  const isFrozenAtZero = !observation.positionSec;
-  if (result === 'missing') {
-    await handleFailure(player, observation, signal);
+  const { session, reportsPosition } = player.runtime;
+  const isQuirk =
+    !observation.positionSec &&
+    (!reportsPosition || hasPlausibleDuration(session));
+  if (result === 'unknown') {
+    await continueSession(player, observation);
+  } else if (result === 'available' && isQuirk) {
+    await continueSession(player, observation, { isConfirmed: true });
   } else {
-    const isConfirmed = result === 'available' && isFrozenAtZero;
-    await continueSession(player, observation, { isConfirmed });
+    await handleFailure(player, observation, signal);
   }
 }
 

@@ -31,13 +31,11 @@ export function createPlayerStorage(settingsStorage, deviceId) {
     if (record === null) {
       return {};
     }
-    const { session, preload, mirror, pendingInserts } = record;
+    const { session, ...deviceState } = record;
     const isCurrent =
       session !== null && session.entryId === getCurrentEntry(queue)?.id;
     return {
-      preload,
-      mirror,
-      pendingInserts,
+      ...deviceState,
       inputSourceType: isCurrent ? session.sourceType : null,
       session: isCurrent
         ? {
@@ -54,13 +52,15 @@ export function createPlayerStorage(settingsStorage, deviceId) {
   function write(runtime, { isForced = false } = {}) {
     const revision = getRevision(runtime);
     if (isStored && (isForced || !isShallowEqual(revision, writtenRevision))) {
-      const { session, preload, mirror, pendingInserts } = runtime;
+      const { session, preload, mirror, pendingInserts, reportsPosition } =
+        runtime;
       writtenRevision = revision;
       settingsStorage.write(setting, {
         session,
         preload,
         mirror,
         pendingInserts,
+        reportsPosition,
       });
     }
   }

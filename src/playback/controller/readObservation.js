@@ -2,7 +2,7 @@ import { getDeviceQueue, requireOutput } from './outputs';
 import { getOvershootSec, matchesItem } from './session';
 import { MAX_OBSERVATION_GAP_MS } from './timeouts';
 
-const MAX_ONE_WAY_LATENCY_MS = 250;
+const MAX_ROUND_TRIP_MS = 1000;
 const NEXT_URI_CHECK_LEAD_SEC = 12;
 
 /** The next URI tells our own gapless change from another controller's load. */
@@ -30,22 +30,26 @@ function needsNextUri({ session, preload, isNextUriEmpty }, observation) {
  *
  * @returns {Promise<import('./session').Observation>}
  */
-export async function readObservation(player, sourceType) {
+export async function readObservation(
+  player,
+  sourceType,
+  maxRoundTripMs = MAX_ROUND_TRIP_MS,
+) {
   const output = requireOutput(player, sourceType);
   const deviceQueue = getDeviceQueue(player, sourceType);
   // The ID is read before the status, which is then never the older of the two.
   const deviceEntryId = (await deviceQueue?.getCurrentEntryId()) || null;
   const requestedAtMs = Date.now();
   const status = await output.getStatus();
-  const latencyMs = (Date.now() - requestedAtMs) / 2;
-  if (Date.now() - requestedAtMs > MAX_OBSERVATION_GAP_MS) {
-    // The app was suspended during the request, so the reading has no known time.
-    return readObservation(player, sourceType);
+  const roundTripMs = Date.now() - requestedAtMs;
+  if (roundTripMs > maxRoundTripMs) {
+    // The time of this reading is unknown: the app may have been suspended.
+    return readObservation(player, sourceType, MAX_OBSERVATION_GAP_MS);
   }
   const observation = {
     ...status,
     deviceEntryId,
-    atMs: requestedAtMs + Math.min(latencyMs, MAX_ONE_WAY_LATENCY_MS),
+    atMs: requestedAtMs + roundTripMs / 2,
   };
   if (deviceQueue) {
     return { ...observation, deviceEntryIds: await deviceQueue.getEntryIds() };

@@ -8,12 +8,15 @@ import { estimatePositionSec, getDurationSec } from './session';
  *
  * @typedef {object} Player
  * @property {?string} deviceId
- * @property {Runtime} runtime Changed only inside `tasks.run`.
+ * @property {Runtime} runtime
  * @property {ReturnType<import('./createTaskQueue').createTaskQueue>} tasks
  * @property {ReturnType<import('./createTrackPreparer').createTrackPreparer>} preparer
  * @property {Function} dispatch Does nothing once the player is disposed.
  * @property {Function} getState
  * @property {object} services
+ * @property {ReturnType<import('./createPoller').createPoller>} poller
+ * @property {() => void} publish Copies the runtime to the store and to storage.
+ * @property {() => Promise} requestSync Updates the preload or the device queue.
  */
 
 /**
@@ -34,12 +37,14 @@ import { estimatePositionSec, getDurationSec } from './session';
  * @property {object[]} pendingInserts DeviceItems that it may also contain.
  * @property {boolean} isMirrorVerified
  * @property {?boolean} deviceRepeat
+ * @property {?number} maxTrackCount Capacity of the device's own queue.
  * @property {?{entryId: string, positionSec: number, count: number}} failures
  *   The current run of failed tracks and the first of them.
  * @property {?string} retriedEntryId
  * @property {?string} missedEntryId Was preloaded, but the device stopped.
  * @property {?number} deferredStartUntilMs An automatic start waits for the
  *   device to answer again until then.
+ * @property {boolean} reportsPosition The device's position has moved before.
  * @property {?string} lastUri From the latest observation.
  * @property {number} commandedAtMs Time of the latest Play or Stop.
  */
@@ -61,10 +66,12 @@ export function createRuntime(overrides) {
     pendingInserts: [],
     isMirrorVerified: false,
     deviceRepeat: null,
+    maxTrackCount: null,
     failures: null,
     retriedEntryId: null,
     missedEntryId: null,
     deferredStartUntilMs: null,
+    reportsPosition: false,
     lastUri: null,
     commandedAtMs: 0,
     ...overrides,

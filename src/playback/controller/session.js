@@ -82,7 +82,10 @@ function normalizeUri(uri) {
 }
 
 export function includesUri(uris, uri) {
-  return Boolean(uri) && uris.map(normalizeUri).includes(normalizeUri(uri));
+  return (
+    Boolean(uri) &&
+    (uris.includes(uri) || uris.map(normalizeUri).includes(normalizeUri(uri)))
+  );
 }
 
 export function matchesItem(item, observation) {
@@ -128,6 +131,15 @@ export function estimatePositionSec(session, nowMs) {
   return session.positionSec + (session.status === 'playing' ? elapsedSec : 0);
 }
 
+/** True if the device reports a duration that the metadata does not contradict. */
+export function hasPlausibleDuration({ durationSec, reportedDurationSec }) {
+  return (
+    reportedDurationSec !== null &&
+    Math.abs((durationSec ?? reportedDurationSec) - reportedDurationSec) <=
+      DURATION_AGREEMENT_SEC
+  );
+}
+
 /**
  * Metadata has millisecond precision but can be wrong; the device's value can
  * be left over from the previous track until the session is confirmed.
@@ -137,9 +149,9 @@ export function getDurationSec(session) {
   if (durationSec === null || reportedDurationSec === null) {
     return durationSec ?? reportedDurationSec;
   }
-  const isInAgreement =
-    Math.abs(durationSec - reportedDurationSec) <= DURATION_AGREEMENT_SEC;
-  return isInAgreement || !isConfirmed ? durationSec : reportedDurationSec;
+  return hasPlausibleDuration(session) || !isConfirmed
+    ? durationSec
+    : reportedDurationSec;
 }
 
 /** Seconds past the expected end; negative before it, null without a duration. */
@@ -178,7 +190,8 @@ function isReadingUsable(session, { status, positionSec, atMs }, estimateSec) {
   if (positionSec === null || (positionSec === 0 && status === 'playing')) {
     return false;
   }
-  if (atMs < session.settleUntilMs) {
+  // A negative estimate: the device announced the track before it was audible.
+  if (atMs < session.settleUntilMs || estimateSec < 0) {
     return Math.abs(positionSec - estimateSec) <= SETTLE_TOLERANCE_SEC;
   }
   const isStuckAtEnd =

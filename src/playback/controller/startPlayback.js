@@ -48,9 +48,9 @@ async function findPlayableEntry(player, signal) {
   const skips = [];
   let missingCount = 0;
   for (const entry of candidates) {
-    const isForced = entry.id === player.runtime.retriedEntryId;
+    const isRetry = entry.id === player.runtime.retriedEntryId;
     const { status, track } = await raceWithSignal(
-      player.preparer.prepareEntry(entry, { isForced }),
+      player.preparer.prepareEntry(entry, isRetry ? { maxAgeMs: 0 } : {}),
       signal,
     );
     if (status === 'resolved') {

@@ -2,8 +2,11 @@ import { selectSleepTimer } from '../playbackSelectors';
 import { iterateFollowingEntries } from '../queue/playOrder';
 import { getCurrentEntry } from '../queue/queueModel';
 import { getQueue } from './runtime';
+import { getOvershootSec } from './session';
 
 const MAX_LOOKUP_COUNT = 25;
+// The upcoming track is checked once more this long before it plays.
+const FINAL_CHECK_LEAD_SEC = 12;
 
 export function stopsAtTrackEnd(player) {
   return selectSleepTimer(player.getState())?.kind === 'endOfTrack';
@@ -39,9 +42,19 @@ export function getUpcomingEntry(player) {
 
 /** Looks ahead for the next playable entry; resolves with `{entry, track}` or null. */
 export async function prepareUpcomingEntry(player) {
+  const { session } = player.runtime;
+  const overshootSec = session && getOvershootSec(session, Date.now());
+  const isEnding =
+    session?.status === 'playing' &&
+    overshootSec !== null &&
+    overshootSec > -FINAL_CHECK_LEAD_SEC;
+  const options = isEnding ? { maxAgeMs: FINAL_CHECK_LEAD_SEC * 1000 } : {};
   let missingCount = 0;
   for (const entry of iterateCandidates(player)) {
-    const { status, track } = await player.preparer.prepareEntry(entry);
+    const { status, track } = await player.preparer.prepareEntry(
+      entry,
+      options,
+    );
     if (status === 'resolved') {
       return { entry, track };
     }

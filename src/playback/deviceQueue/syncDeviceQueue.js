@@ -137,7 +137,7 @@ async function sendBatch(player, deviceQueue, plan, tracksByEntryId) {
   for (const operation of operations) {
     const track = tracksByEntryId.get(operation.entry?.id);
     await sendOperation(runtime, deviceQueue, operation, track);
-    if (player.tasks.hasWaitingTasks()) {
+    if (player.tasks.hasWaitingCommand()) {
       break;
     }
   }
@@ -170,8 +170,9 @@ export async function syncDeviceQueue(player) {
   if (player.runtime.mirror.length === 0) {
     return;
   }
+  player.runtime.maxTrackCount ??= await deviceQueue.getMaxTrackCount();
   const maxCount = Math.min(
-    await deviceQueue.getMaxTrackCount(),
+    player.runtime.maxTrackCount,
     MAX_DEVICE_ENTRY_COUNT,
   );
   const tracksByEntryId = new Map();

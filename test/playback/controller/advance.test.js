@@ -1,5 +1,6 @@
 import { selectActiveDevicePreferences } from '../../../src/devices/deviceSelectors';
 import { changeActivePreferences } from '../../../src/devices/settingsThunks';
+import { togglePlayPause } from '../../../src/playback/playbackThunks';
 import {
   cycleRepeat,
   moveQueueEntry,
@@ -193,6 +194,21 @@ test('plays 2-second tracks without events', async () => {
 
   await app.play(tracks);
   await advanceSeconds(20);
+
+  expect(listAudibleTracks(renderer)).toEqual(['A', 'B', 'C', 'D']);
+});
+
+test('a pause while the next track is already announced keeps the queue', async () => {
+  const { app, renderer, tracks } = await setUpPlayback({
+    rendererOptions: { profile: 'gmediarender' },
+  });
+  await app.play(tracks);
+  await advanceSeconds(57.2);
+
+  await app.run(togglePlayPause());
+  await advanceSeconds(30);
+  await app.run(togglePlayPause());
+  await advanceSeconds(200);
 
   expect(listAudibleTracks(renderer)).toEqual(['A', 'B', 'C', 'D']);
 });

@@ -77,6 +77,23 @@ test('continues after two tracks that the device refuses', async () => {
   expect(renderer.getPlayedTitles()).toEqual(['C']);
 });
 
+test('skips a file that the device plays without ever moving', async () => {
+  const { app, renderer, server, tracks } = await setUpPlayback({
+    rendererOptions: { profile: 'gmediarender' },
+  });
+  const { sendRequest } = renderer;
+  renderer.sendRequest = async request =>
+    request.url === server.getTrack('B').uri
+      ? { status: 404, headers: {} }
+      : sendRequest(request);
+
+  await app.play(tracks.slice(0, 3));
+  await advanceSeconds(80);
+
+  expect(renderer.getPlayedTitles()).toEqual(['A', 'C']);
+  expect(app.getMessageTexts()).toEqual(['Skipped “B”. It wouldn’t play.']);
+});
+
 test('one fault does not cost a track', async () => {
   const { app, renderer, tracks } = await setUpPlayback();
   renderer.overrideAction('SetAVTransportURI', { faultCode: 501, count: 1 });
@@ -140,6 +157,18 @@ test('plays the right recordings after the server rebuilds its database', async 
   await advanceSeconds(620);
 
   expect(listAudibleTracks(renderer)).toEqual(['A', 'B', 'C']);
+});
+
+test('replaces a preload that a rebuild outdated late in the track', async () => {
+  const { app, renderer, server, tracks } = await setUpPlayback();
+  await app.play(tracks.slice(0, 2));
+  await advanceSeconds(40);
+
+  server.addTracks(createAlbumTracks(['X', 'Y'], { album: 'Another' }));
+  server.rebuildDatabase();
+  await advanceSeconds(20);
+
+  expect(renderer.getState().uri).toBe(server.getTrack('B').uri);
 });
 
 test('looks up only the current and the next track of a saved list', async () => {
