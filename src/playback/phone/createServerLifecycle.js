@@ -7,10 +7,11 @@ const selectAddress = state => selectNetworkState(state).address;
 
 /** Keeps `httpServer` listening on the phone's Wi-Fi address. */
 export function createServerLifecycle({ httpServer, getState }) {
+  let isRunning = false;
   let lastUpdate = null;
 
   function updateServer() {
-    const address = selectAddress(getState());
+    const address = isRunning ? selectAddress(getState()) : null;
     const update = address ? httpServer.listen(address) : httpServer.close();
     // After a failure there is no base URL, and `getBaseUrl` tries again.
     lastUpdate = update.catch(() => {});
@@ -32,6 +33,7 @@ export function createServerLifecycle({ httpServer, getState }) {
   }
 
   function start(startListening) {
+    isRunning = true;
     startListening({
       // iOS invalidates a suspended app's listening socket without an event.
       predicate: (action, state, previousState) =>
@@ -42,5 +44,10 @@ export function createServerLifecycle({ httpServer, getState }) {
     updateServer();
   }
 
-  return { start, getBaseUrl };
+  function stop() {
+    isRunning = false;
+    return updateServer();
+  }
+
+  return { start, stop, getBaseUrl };
 }

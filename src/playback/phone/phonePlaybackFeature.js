@@ -42,7 +42,7 @@ export const phonePlaybackFeature = {
 
     return () => {
       removeRoute();
-      return httpServer.close();
+      return serverLifecycle.stop();
     };
   },
 };

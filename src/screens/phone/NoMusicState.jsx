@@ -4,7 +4,7 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import Music from 'lucide-react-native/icons/music';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { RowCard } from '../../components/ui/Card';
 import { CardRow } from '../../components/ui/CardRow';
@@ -62,21 +62,25 @@ export function NoMusicState() {
       };
 
   return (
-    <EmptyState
-      icon={Music}
-      title="No music yet"
-      message="Faceplate plays the audio files on this phone, but not downloads inside streaming apps."
-      action={action}
-    >
+    <View style={styles.container}>
+      <EmptyState
+        icon={Music}
+        title="No music yet"
+        message="Faceplate plays the audio files on this phone, but not downloads inside streaming apps."
+        action={action}
+        style={styles.summary}
+      />
       <RowCard style={styles.hints}>
         {hints.map(hint => (
           <CardRow key={hint.label} {...hint} />
         ))}
       </RowCard>
-    </EmptyState>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  hints: { width: '100%', maxWidth: 420, marginTop: 16 },
+  container: { flexGrow: 1, justifyContent: 'center' },
+  summary: { flexGrow: 0, paddingTop: 8 },
+  hints: { width: '100%', maxWidth: 420, alignSelf: 'center' },
 });

@@ -56,6 +56,8 @@ test.each([
   'tagged.mp3',
   'tagged-alac.m4a',
   'tagged.aiff',
+  'tagged.ogg',
+  'tagged.opus',
   'tagged.dsf',
 ])('extracts the embedded cover of %s', async name => {
   const { track, library, files } = await indexFile(name);
