@@ -20,8 +20,7 @@ export async function sendRequest(
     const response = await http.request({
       url,
       method,
-      // OkHttp silently resends a request that fails on a reused connection.
-      headers: { ...headers, Connection: 'close' },
+      headers,
       body,
       timeoutMs,
       maxResponseBytes: MAX_RESPONSE_BYTES,

@@ -47,9 +47,11 @@ export function createVolumeControl(api, features) {
   return {
     stepSize: getVolumeStepSize(range),
     async getVolume() {
-      const { volume, mute } = await readZoneStatus(api);
+      const { volume, mute, disable_flags: flags } = await readZoneStatus(api);
+      // The lowest bit marks the volume as unavailable.
+      const isAvailable = flags % 2 !== 1;
       return {
-        level: convertFromNativeVolume(volume, range),
+        level: isAvailable ? convertFromNativeVolume(volume, range) : null,
         isMuted: mute === true,
       };
     },

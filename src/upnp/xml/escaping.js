@@ -37,13 +37,18 @@ export function unescapeXml(text) {
   if (!text.includes('&')) {
     return text;
   }
-  // A Browse result holds thousands of the first four entities, and a string
-  // replacement is several times faster than a callback. Whatever can produce
-  // `&` is decoded last, so that no output is decoded twice.
-  return text
-    .replace(/&lt;/g, '<')
-    .replace(/&gt;/g, '>')
-    .replace(/&quot;/g, '"')
-    .replace(/&apos;/g, "'")
-    .replace(/&(?:amp|#(\d+)|#x([\da-fA-F]+));/g, decodeReference);
+  // A Browse result holds thousands of entities, and Hermes replaces a string
+  // many times faster than a regular expression. Whatever can produce `&` is
+  // decoded last and in one pass, so that no output is decoded twice.
+  const partlyDecoded = text
+    .replaceAll('&lt;', '<')
+    .replaceAll('&gt;', '>')
+    .replaceAll('&quot;', '"')
+    .replaceAll('&apos;', "'");
+  return partlyDecoded.includes('&#')
+    ? partlyDecoded.replace(
+        /&(?:amp|#(\d+)|#x([\da-fA-F]+));/g,
+        decodeReference,
+      )
+    : partlyDecoded.replaceAll('&amp;', '&');
 }

@@ -1,7 +1,7 @@
 import { XMLParser } from 'fast-xml-parser';
 import { UpnpInvalidResponseError } from '../errors';
 import { MAX_XML_DEPTH } from '../limits';
-import { removeIllegalCharacters, unescapeXml } from './escaping';
+import { escapeXml, removeIllegalCharacters, unescapeXml } from './escaping';
 
 /**
  * @typedef {object} XmlElement
@@ -12,14 +12,15 @@ import { removeIllegalCharacters, unescapeXml } from './escaping';
  */
 
 const TEXT_KEY = '#text';
-const CDATA_KEY = '#cdata';
 const ATTRIBUTES_KEY = ':@';
+
+const CDATA_PATTERN = /<!\[CDATA\[([^]*?)(?:\]\]>|$)/g;
+const LONG_TEXT_PATTERN = />([^<>]{12,})<\//g;
 
 const parser = new XMLParser({
   preserveOrder: true,
   ignoreAttributes: false,
   attributeNamePrefix: '',
-  cdataPropName: CDATA_KEY,
   ignoreDeclaration: true,
   ignorePiTags: true,
   jPath: false,
@@ -29,6 +30,16 @@ const parser = new XMLParser({
   trimValues: false,
   maxNestedTags: MAX_XML_DEPTH,
 });
+
+/**
+ * Leaves all text escaped, and wraps long text in CDATA: the parser copies text
+ * one character at a time, but skips to the end of a CDATA section.
+ */
+function prepareText(xml) {
+  return removeIllegalCharacters(xml)
+    .replace(CDATA_PATTERN, (section, text) => escapeXml(text))
+    .replace(LONG_TEXT_PATTERN, '><![CDATA[$1]]></');
+}
 
 function convertNodes(name, rawAttributes, nodes, depth) {
   if (depth > MAX_XML_DEPTH) {
@@ -40,8 +51,6 @@ function convertNodes(name, rawAttributes, nodes, depth) {
     const node = nodes[index];
     if (node[TEXT_KEY] !== undefined) {
       text += unescapeXml(node[TEXT_KEY]);
-    } else if (node[CDATA_KEY] !== undefined) {
-      text += node[CDATA_KEY][0][TEXT_KEY];
     } else {
       const tagName = Object.keys(node)[0];
       const localName = tagName.slice(tagName.indexOf(':') + 1);
@@ -68,7 +77,7 @@ export function assertNoEntityDeclarations(xml) {
 export function parseXml(xml) {
   assertNoEntityDeclarations(xml);
   try {
-    const nodes = parser.parse(removeIllegalCharacters(xml));
+    const nodes = parser.parse(prepareText(xml));
     return convertNodes('', undefined, nodes, 0);
   } catch (error) {
     throw new UpnpInvalidResponseError(`Invalid XML: ${error.message}`, {

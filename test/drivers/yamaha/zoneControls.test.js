@@ -90,3 +90,8 @@ test('is not linked without a streaming session', async () => {
   const { streaming } = await connectDevice();
   expect(await streaming.getLinkStatus()).toBe('notLinked');
 });
+
+test('reads no level while the volume is disabled', async () => {
+  const { volume } = await connectDevice({ isVolumeDisabled: true });
+  expect((await volume.getVolume()).level).toBeNull();
+});

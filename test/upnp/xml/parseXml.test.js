@@ -19,6 +19,12 @@ test.each([
   ['an impossible code point', '&#9999999;', '&#9999999;'],
   ['control characters', 'a\u0001b&#0;c', 'abc'],
   ['CDATA', '<![CDATA[<b> &amp;]]>', '<b> &amp;'],
+  [
+    'long text that ends in a bracket',
+    'Symphony &amp; more > [Live]]',
+    'Symphony & more > [Live]]',
+  ],
+  ['long text in brackets', '[[Symphony &amp; more]]', '[[Symphony & more]]'],
 ])('reads %s as text', (_, content, expectedText) => {
   expect(parseRoot(`<a>${content}</a>`).text).toBe(expectedText);
 });
