@@ -1,8 +1,11 @@
+import { addAudioFormat } from '../../test/fakes/faceplateProtocol/addAudioFormat';
+import { addRoomTuning } from '../../test/fakes/faceplateProtocol/addRoomTuning';
 import { createFakeMediaServer } from '../../test/fakes/fakeMediaServer';
 import { createFakeNetwork } from '../../test/fakes/fakeNetwork';
 import { createFakeOpenHomeRenderer } from '../../test/fakes/fakeOpenHomeRenderer';
 import { createFakeRenderer } from '../../test/fakes/fakeRenderer';
 import { createFakeYamahaDevice } from '../../test/fakes/fakeYamahaDevice';
+import { addDemoServerTools } from './addDemoServerTools';
 import { createDemoMedia } from './demoMedia';
 import { addPanelActions } from './panelActions';
 
@@ -84,6 +87,9 @@ export function createDemoNetwork({
   const network = createFakeNetwork({ latencyMs });
   const media = createDemoMedia({ getArtUrl, archiveTrackCount });
   const devices = createDevices(media);
+  addRoomTuning(devices.bedroom, { mode: 'nearWall' });
+  addAudioFormat(devices.library);
+  addDemoServerTools(devices.musicServer, media);
   addPanelActions({ network, devices, media });
 
   /** Removes every device from the network, or puts them all back. */

@@ -36,6 +36,13 @@
  * @property {{minuteOptions: number[], getMinutes: Function, setMinutes: Function}} [sleepTimer]
  *   Zero minutes is off.
  * @property {SettingsControl} [settings]
+ * @property {RoomTuningControl} [roomTuning]
+ * @property {TagEditingControl} [tagEditing] From here on, see serverControlTypes.js.
+ * @property {JobsControl} [jobs]
+ * @property {RipControl} [rip]
+ * @property {ImportControl} [import]
+ * @property {UsbAudioControl} [usbAudio]
+ * @property {ServerSettingsControl} [serverSettings]
  */
 
 /**
@@ -152,6 +159,14 @@
  * @property {(mode: string) => Promise} [setStandbyMode]
  * @property {(isEnabled: boolean) => Promise} [setAutoOff]
  * @property {(brightness: number) => Promise} [setBrightness]
+ */
+
+/**
+ * @typedef {object} RoomTuningControl
+ * @property {() => Promise<{mode: string, measurement: {status: string, progressPercent: number, failureCause: ?string}}>} getStatus
+ * @property {(mode: 'off'|'freeStanding'|'nearWall'|'corner'|'measured') => Promise} setMode
+ * @property {Function} startMeasurement
+ * @property {Function} cancelMeasurement
  */
 
 export {};

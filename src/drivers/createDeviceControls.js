@@ -1,9 +1,15 @@
+import { connectFaceplateProtocol } from './faceplateProtocol/connectFaceplateProtocol';
 import { connectOpenHome } from './openHome/connectOpenHome';
 import { connectUpnpAv } from './upnpAv/connectUpnpAv';
 import { connectYamaha } from './yamaha/connectYamaha';
 
 // For each control, the first driver that supplies it wins.
-const DRIVERS = [connectYamaha, connectOpenHome, connectUpnpAv];
+const DRIVERS = [
+  connectFaceplateProtocol,
+  connectYamaha,
+  connectOpenHome,
+  connectUpnpAv,
+];
 
 /**
  * Asks every driver, in parallel, what it can control on a device. Rejects if

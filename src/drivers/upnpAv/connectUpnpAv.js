@@ -1,6 +1,7 @@
 import { findOpenHomeService } from '../../upnp/deviceDescription';
 import { isPermanentFailure } from '../../upnp/errors';
 import { parseSinkMimeTypes } from '../selectResource';
+import { connectTagEditing } from './connectTagEditing';
 import { createAvTransportOutput } from './createAvTransportOutput';
 import { createToneControl, createVolumeControl } from './renderingControl';
 
@@ -47,6 +48,10 @@ async function readSinkMimeTypes(upnpClient, connectionManager) {
 
 /** @type {Driver} */
 export async function connectUpnpAv({ description, upnpClient }) {
+  if (description.role === 'server') {
+    const tagEditing = await connectTagEditing({ description, upnpClient });
+    return { controls: { tagEditing } };
+  }
   if (description.role !== 'renderer') {
     return null;
   }
