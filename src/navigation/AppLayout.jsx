@@ -18,15 +18,22 @@ export function AppLayout() {
   const { isTwoPane, stackWidth } = useLayout();
   const insets = useSafeAreaInsets();
   const [isPaneExpanded, setIsPaneExpanded] = useState(false);
+  const [routeName, setRouteName] = useState(null);
 
   useEffect(
-    () => navigation.addListener('state', () => setIsPaneExpanded(false)),
+    () =>
+      navigation.addListener('state', () => {
+        setIsPaneExpanded(false);
+        setRouteName(navigation.getCurrentRoute()?.name);
+      }),
     [navigation],
   );
 
   return (
     <OverlayHost
-      renderAbove={hasOpenOverlay => <ToastHost isAtTop={hasOpenOverlay} />}
+      renderAbove={hasOpenOverlay => (
+        <ToastHost isAtTop={hasOpenOverlay || routeName === 'NowPlaying'} />
+      )}
     >
       <View style={styles.window}>
         <View

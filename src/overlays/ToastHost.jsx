@@ -28,6 +28,7 @@ function getDurationMs({ text, action }) {
 
 function ToastMessage() {
   const dispatch = useDispatch();
+  const { isTwoPane } = useLayout();
   const visibleMessage = useSelector(selectVisibleMessage);
   const message = useClosingContent(visibleMessage !== null, visibleMessage);
   if (message === null) {
@@ -40,7 +41,7 @@ function ToastMessage() {
   }
 
   return (
-    <View style={styles.anchor}>
+    <View style={[styles.anchor, isTwoPane && styles.besidePane]}>
       <TranslucentSurface style={styles.toast}>
         <Text role="alert" style={styles.text}>
           {message.text}
@@ -63,7 +64,7 @@ const TOAST_CONFIG = { message: () => <ToastMessage /> };
 
 /**
  * Shows the store's messages one at a time, while the app is in front: above
- * the mini player, or with `isAtTop` clear of an open sheet.
+ * the mini player, or with `isAtTop` clear of a sheet or transport controls.
  */
 export function ToastHost({ isAtTop }) {
   const dispatch = useDispatch();
@@ -107,6 +108,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: sizes.pageMargin,
     pointerEvents: 'box-none',
   },
+  besidePane: { marginRight: sizes.playerPaneWidth },
   toast: { minHeight: sizes.touchTarget, paddingHorizontal: 8 },
   text: { flexShrink: 1, paddingHorizontal: 12, paddingVertical: 10 },
 });

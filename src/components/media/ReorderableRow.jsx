@@ -1,5 +1,6 @@
 import Equal from 'lucide-react-native/icons/equal';
 import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { COMPACT_FONT_SCALE, sizes } from '../../theme/tokens';
@@ -26,6 +27,7 @@ export function ReorderableRow({
   onRemove,
 }) {
   const styles = useStyles();
+  const [isSwiped, setIsSwiped] = useState(false);
   const actionHandlers = {
     moveUp: () => onShift(entry, -1),
     moveDown: () => onShift(entry, 1),
@@ -56,10 +58,13 @@ export function ReorderableRow({
       overshootRight={false}
       dragOffsetFromLeftEdge={RIGHTWARD_SWIPE_OFFSET}
       renderRightActions={renderRemoveButton}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
       containerStyle={isLifted && styles.liftedContainer}
     >
       <View style={isLifted ? styles.lifted : styles.resting}>
         {renderRow(entry, {
+          isDisabled: isSwiped,
           accessibilityActions: ROW_ACTIONS,
           onAccessibilityAction: ({ nativeEvent }) =>
             actionHandlers[nativeEvent.actionName]?.(),
