@@ -11,7 +11,7 @@ async function pairLibrary(preview) {
   await preview.page.getByRole('radio', { name: 'Phono' }).click();
 }
 
-const createSheetScene = (name, deviceName, buttonName) => ({
+const createTapScene = (name, deviceName, buttonName) => ({
   name,
   async run(preview) {
     await openSettings(preview, deviceName);
@@ -24,13 +24,49 @@ export const scenes = [
     name: 'settings-compact-system',
     run: preview => openSettings(preview, 'Bedroom'),
   },
+  createTapScene('settings-room-measuring', 'Bedroom', 'Measure'),
+  {
+    name: 'settings-room-failed',
+    async run(preview) {
+      await openSettings(preview, 'Bedroom', ({ demoNetwork }) =>
+        demoNetwork.devices.bedroom.roomTuning.failNextMeasurement(),
+      );
+      await preview.tap('Measure');
+      await preview.getText('too noisy').waitFor();
+    },
+  },
+  {
+    name: 'settings-loading',
+    async run({ startWithDevice, evaluate, navigate }) {
+      await startWithDevice();
+      await evaluate(({ platform }) => {
+        const { request } = platform.http;
+        // Holds the read open for as long as the pictures take.
+        platform.http.request = options =>
+          options.url.includes('getFuncStatus')
+            ? new Promise(() => {})
+            : request(options);
+      });
+      await navigate('DeviceSettings');
+    },
+  },
+  {
+    name: 'settings-unreachable',
+    async run(preview) {
+      await openSettings(preview, 'Bedroom');
+      await preview.evaluate(({ demoNetwork }) =>
+        demoNetwork.devices.bedroom.setBehavior('offline'),
+      );
+      await preview.getText('Can’t reach').waitFor();
+    },
+  },
   {
     name: 'settings-plain-renderer',
     run: preview => openSettings(preview, 'Workshop'),
   },
-  createSheetScene('settings-standby-sheet', 'Living room', /^Standby/),
-  createSheetScene('settings-input-names', 'Bedroom', 'Input names'),
-  createSheetScene('settings-pairing', 'Library', 'Paired amplifier'),
+  createTapScene('settings-standby-sheet', 'Living room', /^Standby/),
+  createTapScene('settings-input-names', 'Bedroom', 'Input names'),
+  createTapScene('settings-pairing', 'Library', 'Paired amplifier'),
   { name: 'settings-paired', run: pairLibrary },
   {
     name: 'settings-amplifier-question',

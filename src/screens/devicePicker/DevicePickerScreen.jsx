@@ -1,6 +1,5 @@
 import ListMusic from 'lucide-react-native/icons/list-music';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import Settings from 'lucide-react-native/icons/settings';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector, useStore } from 'react-redux';
@@ -76,7 +75,6 @@ function ScanActions({ status, onOpenPlaylists }) {
       {status === 'denied' && (
         <Button
           variant="primary"
-          icon={Settings}
           label="Open Settings"
           onPress={() => dispatch(openSystemSettings())}
         />

@@ -32,7 +32,8 @@ function SettingsCards({ device, status }) {
       {hasCapability(device, 'roomTuning') && (
         <RoomTuningCard
           roomTuning={status.roomTuning}
-          isDisabled={isDisabled || status.power === 'standby'}
+          isInStandby={status.power === 'standby'}
+          isDisabled={isDisabled}
         />
       )}
       <SetupCard device={device} status={status} isDisabled={isDisabled} />

@@ -24,7 +24,10 @@ const MODE_LABELS = {
 };
 const FOUR_COLUMN_MIN_WIDTH = 310;
 
-function getSubtitle(mode, measurement) {
+function getSubtitle({ mode, measurement, isInStandby }) {
+  if (isInStandby) {
+    return 'Switch the system on first';
+  }
   if (measurement?.status === 'measuring') {
     return `Measuring, ${measurement.progressPercent ?? 0}%`;
   }
@@ -34,7 +37,7 @@ function getSubtitle(mode, measurement) {
 }
 
 function describeFailure({ failureCause }) {
-  return /noise/i.test(failureCause ?? '')
+  return failureCause === 'noise'
     ? 'The room was too noisy to measure. Your setting is kept. Try again when it’s quiet.'
     : 'The measurement didn’t finish. Your setting is kept. Try again.';
 }
@@ -67,13 +70,13 @@ function ModeTile({ mode, isSelected, isDisabled, style }) {
 }
 
 /** `roomTuning` is the device's status, or null before it is read. */
-export function RoomTuningCard({ roomTuning, isDisabled }) {
+export function RoomTuningCard({ roomTuning, isInStandby, isDisabled }) {
   const dispatch = useDispatch();
   const styles = useStyles();
   const { contentWidth, isLargeText } = useLayout();
   const { mode, measurement } = roomTuning ?? {};
   const isMeasuring = measurement?.status === 'measuring';
-  const isLocked = isDisabled || roomTuning === null;
+  const isLocked = isDisabled || isInStandby || roomTuning === null;
   const hasTwoColumns = isLargeText || contentWidth < FOUR_COLUMN_MIN_WIDTH;
   return (
     <Card style={styles.card}>
@@ -86,7 +89,7 @@ export function RoomTuningCard({ roomTuning, isDisabled }) {
             variant="caption"
             color={mode === 'measured' ? 'accent' : 'textSecondary'}
           >
-            {getSubtitle(mode, measurement)}
+            {getSubtitle({ mode, measurement, isInStandby })}
           </Text>
         </View>
         <Button

@@ -22,10 +22,11 @@ const TILE_GAP = 8;
 const COLLAPSED_ROW_COUNT = 3;
 const WIDE_GRID_MIN_WIDTH = 600;
 
-function useGrid() {
+function useGrid(sourceCount) {
   const { contentWidth, isLargeText } = useLayout();
-  const columnCount =
+  const maxColumnCount =
     (contentWidth >= WIDE_GRID_MIN_WIDTH ? 6 : 3) - (isLargeText ? 1 : 0);
+  const columnCount = Math.min(maxColumnCount, sourceCount);
   const gapWidth = (columnCount - 1) * TILE_GAP;
   return {
     maxTileCount: columnCount * COLLAPSED_ROW_COUNT,
@@ -43,8 +44,8 @@ function getLeadingSources(sources, count, activeSource) {
 export function SourceGrid({ device }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const { maxTileCount, tileWidth } = useGrid();
   const sources = useSelector(selectSources);
+  const { maxTileCount, tileWidth } = useGrid(sources.length);
   const activeSource = useSelector(selectActiveSource);
   const { connection, power } = useSelector(selectActiveDeviceStatus);
   const [isExpanded, setIsExpanded] = useState(false);
@@ -62,12 +63,15 @@ export function SourceGrid({ device }) {
     }
   }
 
+  // Without a session the input is silent, so the current music plays on.
   async function openStreamingSource(source) {
-    if (await dispatch(switchSource(source))) {
-      const linkStatus = await dispatch(
-        readStatusField(device.id, 'streamingLinkStatus'),
-      ).catch(() => 'unknown');
-      setIsLinking(linkStatus !== 'linked');
+    const linkStatus = await dispatch(
+      readStatusField(device.id, 'streamingLinkStatus'),
+    ).catch(() => 'unknown');
+    if (linkStatus !== 'linked') {
+      setIsLinking(true);
+    } else if (await dispatch(switchSource(source))) {
+      navigation.navigate('NowPlaying');
     }
   }
 

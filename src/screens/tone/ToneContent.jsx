@@ -24,6 +24,8 @@ const MAX_FADER_HEIGHT = 310;
 // Header, title, curve, fader labels and buttons.
 const SURROUNDING_HEIGHT = 450;
 const BANNER_HEIGHT = 92;
+// Below this window height the curve follows the faders, which stay in view.
+const MIN_CURVE_FIRST_HEIGHT = 660;
 
 function useFaderHeight(hasBanner) {
   const { height } = useWindowDimensions();
@@ -63,6 +65,7 @@ export function ToneContent() {
   const { lockReason, bands, levels } = useSelector(selectTone);
   const [drag, setDrag] = useState(null);
   const [isChoosingSource, setIsChoosingSource] = useState(false);
+  const isCurveFirst = useWindowDimensions().height >= MIN_CURVE_FIRST_HEIGHT;
   const isLocked = lockReason !== null;
   const faderHeight = useFaderHeight(
     lockReason !== 'loading' && (isLocked || bands.length < TONE_BANDS.length),
@@ -82,6 +85,7 @@ export function ToneContent() {
     setDrag(null);
   }
 
+  const curve = <ResponseCurve levels={shownLevels} isLocked={isLocked} />;
   const resetButton = (
     <Button
       icon={isLocked ? Lock : RotateCcw}
@@ -94,7 +98,7 @@ export function ToneContent() {
   return (
     <View style={styles.content}>
       <ToneLockBanner />
-      <ResponseCurve levels={shownLevels} isLocked={isLocked} />
+      {isCurveFirst && curve}
       <View style={styles.faders}>
         <ScaleLabels faderHeight={faderHeight} />
         {TONE_BANDS.map(band => (
@@ -123,6 +127,7 @@ export function ToneContent() {
       ) : (
         <View style={styles.reset}>{resetButton}</View>
       )}
+      {!isCurveFirst && curve}
       <ChangeSourceSheet
         isVisible={isChoosingSource}
         onClose={() => setIsChoosingSource(false)}

@@ -30,7 +30,7 @@ export function ToneLockBanner() {
       return (
         <Banner
           icon={SlidersVertical}
-          title={`${device?.name} has no tone control`}
+          title={`${device?.name ?? 'This device'} has no tone control`}
           message={
             device?.id === PHONE_DEVICE_ID
               ? 'Choose equipment with tone control to adjust it here.'
