@@ -1,3 +1,5 @@
+import { mediaServerDescribed } from '../devices/deviceActions';
+import { selectMediaServerById } from '../devices/deviceSelectors';
 import { libraryChanged, trackTagsUpdated } from './libraryActions';
 import { createPageStore } from './paging/createPageStore';
 import { createServerSearchQueue } from './search/createServerSearchQueue';
@@ -21,10 +23,21 @@ export const libraryFeature = {
       actionCreator: libraryChanged,
       effect: ({ payload }) => pageStore.invalidateSource(payload),
     });
+    const invalidateServer = serverId =>
+      pageStore.invalidateSource({ sourceType: 'networkServer', serverId });
     startListening({
       actionCreator: trackTagsUpdated,
-      effect: ({ payload: { serverId } }) =>
-        pageStore.invalidateSource({ sourceType: 'networkServer', serverId }),
+      effect: ({ payload }) => invalidateServer(payload.serverId),
+    });
+    // Track and art URLs contain the server's address.
+    startListening({
+      actionCreator: mediaServerDescribed,
+      effect({ payload: { server } }, { getOriginalState }) {
+        const previous = selectMediaServerById(getOriginalState(), server.id);
+        if (previous && previous.baseUrl !== server.baseUrl) {
+          invalidateServer(server.id);
+        }
+      },
     });
   },
 };

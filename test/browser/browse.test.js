@@ -52,7 +52,7 @@ async function openArchive() {
   const listAlbumTitles = letter =>
     preview.evaluate(({ demoNetwork }, initial) => {
       const titles = demoNetwork.media.archiveTracks.map(({ album }) => album);
-      return [...new Set(titles)]
+      return Array.from(new Set(titles))
         .filter(title => title.startsWith(initial))
         .sort();
     }, letter);

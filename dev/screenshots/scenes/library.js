@@ -93,7 +93,7 @@ export const scenes = [
     name: 'browse-albums-index',
     async run(preview) {
       await openServer(preview, 'Archive server');
-      await preview.tap('More actions for Albums', 'Shuffle');
+      await preview.tap(/^Amber Arcade 1 Sessions/, 'Play all', /^Back$/);
       await preview.getButton(/^Now playing/).waitFor();
     },
   },
@@ -163,6 +163,43 @@ export const scenes = [
       await openServer(preview, 'Study server');
       await typeQuery(preview, 'noon');
       await preview.getText(/^Albums$/).waitFor();
+    },
+  },
+  {
+    name: 'browse-later-page-error',
+    async run(preview) {
+      await openServer(preview, 'Archive server');
+      await preview.getText('1,284 albums').waitFor();
+      await preview.evaluate(({ demoNetwork }) =>
+        demoNetwork.devices.archiveServer.overrideAction('Browse', {
+          faultCode: 501,
+        }),
+      );
+      await preview.page.getByTestId('container-list').evaluate(list => {
+        list.scrollTop = 4900;
+      });
+      await preview.getButton('Retry').waitFor();
+    },
+  },
+  {
+    name: 'browse-moved',
+    async run(preview) {
+      await openAlbum(preview);
+      await preview.evaluate(({ demoNetwork }) =>
+        demoNetwork.devices.musicServer.rebuildDatabase(),
+      );
+      await preview.getText('This has moved').waitFor();
+    },
+  },
+  {
+    name: 'browse-album-selection',
+    async run(preview) {
+      await openServer(preview);
+      await preview.getButton(/^Afternoon Rooms/).waitFor();
+      await preview.tap('More actions for Albums', /^Select$/);
+      await preview.page
+        .getByRole('checkbox', { name: 'Afternoon Rooms' })
+        .click();
     },
   },
   { name: 'browse-usb', run: openUsbDirectory },

@@ -69,6 +69,13 @@ export function detectCollation(titles) {
     );
 }
 
+/** True when every collation ranks the two titles alike. */
+export function haveSameInitials(left, right) {
+  const getInitials = title =>
+    title[0] + title.replace(LEADING_ARTICLE_PATTERN, '')[0];
+  return getInitials(left) === getInitials(right);
+}
+
 export const NON_LETTER = '#';
 export const INDEX_LETTERS = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ', NON_LETTER];
 

@@ -1,8 +1,9 @@
 import { assertNotAborted } from '../libraryErrors';
-import { readRange } from '../paging/readRange';
+import { getRangeEnd, getRangeObjects, readRange } from '../paging/readRange';
 import {
   detectCollation,
   getIndexLetter,
+  haveSameInitials,
   INDEX_LETTERS,
   NON_LETTER,
 } from './collations';
@@ -16,13 +17,72 @@ const MAX_NUMBERED_DIRECTORY_SIZE = 500;
 
 /** True when `firstPage` suggests a container of `objectCount` sorted titles. */
 export function isSortedByTitle(firstPage, objectCount) {
-  const titles = firstPage.slots.filter(Boolean).map(({ title }) => title);
+  const titles = getRangeObjects(firstPage).map(({ title }) => title);
   const hasLetters = titles.some(title => getIndexLetter(title) !== NON_LETTER);
   return (
+    titles.length > 0 &&
     objectCount >= MIN_INDEXED_OBJECT_COUNT &&
     (hasLetters || objectCount > MAX_NUMBERED_DIRECTORY_SIZE) &&
     detectCollation(titles).inversionCount <=
       titles.length * MAX_INVERSION_RATIO
+  );
+}
+
+/**
+ * Returns the `{index, title}` samples of `range`. Only the ends of a run of
+ * equal initials carry information, so the titles between them are dropped.
+ */
+function extractSamples({ startingIndex, slots }) {
+  const samples = slots.flatMap((slot, offset) =>
+    slot ? [{ index: startingIndex + offset, title: slot.title }] : [],
+  );
+  const isSameRun = (sample, other) =>
+    other && haveSameInitials(sample.title, other.title);
+  return samples.filter(
+    (sample, position) =>
+      !isSameRun(sample, samples[position - 1]) ||
+      !isSameRun(sample, samples[position + 1]),
+  );
+}
+
+/** Returns the two neighbours in `samples` between which `letter` starts. */
+function findBounds(samples, letter, objectCount) {
+  const { getRank } = detectCollation(samples.map(({ title }) => title));
+  const targetRank = letter === NON_LETTER ? getRank('Z') + 1 : getRank(letter);
+
+  // The split that misplaces the fewest samples tolerates stray titles.
+  let splitPosition = 0;
+  let score = 0;
+  let bestScore = 0;
+  samples.forEach(({ title }, position) => {
+    score += getRank(title) < targetRank ? 1 : -1;
+    if (score > bestScore) {
+      bestScore = score;
+      splitPosition = position + 1;
+    }
+  });
+  return {
+    lower: samples[splitPosition - 1] ?? { index: -1, title: '' },
+    upper: samples[splitPosition] ?? { index: objectCount, title: '' },
+  };
+}
+
+/** Assumes that the letters between the bounds are equally common. */
+function estimateIndex(letter, { lower, upper }) {
+  function getLetterPosition({ title }, nonLetterPosition) {
+    const titleLetter = getIndexLetter(title);
+    return titleLetter === NON_LETTER
+      ? nonLetterPosition
+      : INDEX_LETTERS.indexOf(titleLetter) + 0.5;
+  }
+  const lowerPosition = getLetterPosition(lower, 0);
+  const upperPosition = getLetterPosition(upper, INDEX_LETTERS.length - 1);
+  const fraction =
+    (INDEX_LETTERS.indexOf(letter) - lowerPosition) /
+    (upperPosition - lowerPosition);
+  const clampedFraction = fraction > 0 ? Math.min(fraction, 1) : 0;
+  return Math.floor(
+    lower.index + 1 + clampedFraction * (upper.index - lower.index - 2),
   );
 }
 
@@ -32,51 +92,9 @@ export function isSortedByTitle(firstPage, objectCount) {
  * titles are kept, so each search shortens the later ones.
  */
 export function createLetterLocator({ source, container, firstPage }) {
-  // A null title marks a child that cannot be read, or an index past the end.
-  const titlesByIndex = new Map();
-
-  function recordRange({ startingIndex, slots }, count) {
-    for (let offset = 0; offset < count; offset += 1) {
-      titlesByIndex.set(startingIndex + offset, slots[offset]?.title ?? null);
-    }
-  }
-  recordRange(firstPage, firstPage.slots.length);
-
-  function getSamples() {
-    return [...titlesByIndex]
-      .map(([index, title]) => ({ index, title }))
-      .sort((left, right) => left.index - right.index);
-  }
-
-  /** Returns the adjacent samples between which `letter` starts. */
-  function getBounds(letter, objectCount, endIndex) {
-    const samples = getSamples();
-    const titled = samples.filter(({ title }) => title !== null);
-    const { getRank } = detectCollation(titled.map(({ title }) => title));
-    const targetRank =
-      letter === NON_LETTER ? getRank('Z') + 1 : getRank(letter);
-    const isBefore = ({ title }) => getRank(title) < targetRank;
-
-    // The split that misplaces the fewest samples tolerates stray titles.
-    let splitIndex = 0;
-    let score = 0;
-    let bestScore = 0;
-    titled.forEach((sample, index) => {
-      score += isBefore(sample) ? 1 : -1;
-      if (score > bestScore) {
-        bestScore = score;
-        splitIndex = index + 1;
-      }
-    });
-    const lower = titled[splitIndex - 1] ?? { index: -1, title: '' };
-    const upper = titled[splitIndex] ?? {
-      index: Math.min(objectCount, endIndex),
-      title: '',
-    };
-    return { lower, upper };
-  }
-
-  let endIndex = Infinity;
+  let samples = extractSamples(firstPage);
+  // The source's total may be too large; a probe past the end reveals that.
+  let maxObjectCount = Infinity;
 
   async function probe(centerIndex, objectCount, signal) {
     const startingIndex = Math.max(
@@ -88,30 +106,16 @@ export function createLetterLocator({ source, container, firstPage }) {
       count: PROBE_SIZE,
       signal,
     });
-    assertNotAborted(signal);
-    recordRange(range, range.slots.length);
+    const endIndex = getRangeEnd(range);
+    samples = [
+      ...samples.filter(({ index }) => index < startingIndex),
+      ...extractSamples(range),
+      ...samples.filter(({ index }) => index >= endIndex),
+    ];
     if (range.isLast) {
-      endIndex = Math.min(endIndex, startingIndex + range.slots.length);
+      maxObjectCount = Math.min(maxObjectCount, endIndex);
     }
-  }
-
-  /** Assumes that the letters between the bounds are equally common. */
-  function estimateIndex(letter, { lower, upper }) {
-    const getPosition = (title, fallback) => {
-      const titleLetter = getIndexLetter(title);
-      return titleLetter === NON_LETTER
-        ? fallback
-        : INDEX_LETTERS.indexOf(titleLetter) + 0.5;
-    };
-    const lowerPosition = getPosition(lower.title, 0);
-    const upperPosition = getPosition(upper.title, INDEX_LETTERS.length - 1);
-    const fraction =
-      (INDEX_LETTERS.indexOf(letter) - lowerPosition) /
-      (upperPosition - lowerPosition);
-    const clampedFraction = fraction > 0 ? Math.min(fraction, 1) : 0;
-    return Math.floor(
-      lower.index + 1 + clampedFraction * (upper.index - lower.index - 2),
-    );
+    assertNotAborted(signal);
   }
 
   /**
@@ -120,16 +124,18 @@ export function createLetterLocator({ source, container, firstPage }) {
    */
   async function locateLetter(letter, { objectCount, signal, onEstimate }) {
     assertNotAborted(signal);
-    const firstTitle = titlesByIndex.get(0) ?? '';
-    if (letter === NON_LETTER && getIndexLetter(firstTitle) === NON_LETTER) {
+    if (
+      letter === NON_LETTER &&
+      getIndexLetter(samples[0].title) === NON_LETTER
+    ) {
       return 0;
     }
-    const lastIndex = () => Math.min(objectCount, endIndex) - 1;
-    let bounds = getBounds(letter, objectCount, endIndex);
-    for (let probeCount = 0; probeCount < MAX_PROBE_COUNT; probeCount += 1) {
+    for (let probeCount = 0; ; probeCount += 1) {
+      const count = Math.min(objectCount, maxObjectCount);
+      const bounds = findBounds(samples, letter, count);
       const { lower, upper } = bounds;
-      if (upper.index - lower.index <= 1) {
-        break;
+      if (upper.index - lower.index <= 1 || probeCount === MAX_PROBE_COUNT) {
+        return Math.min(upper.index, count - 1);
       }
       let probeIndex = Math.floor((lower.index + upper.index) / 2);
       if (probeCount === 0) {
@@ -137,14 +143,12 @@ export function createLetterLocator({ source, container, firstPage }) {
       } else if (probeCount === 1) {
         onEstimate?.(estimateIndex(letter, bounds));
         // The last titles reveal the collation.
-        if (!titlesByIndex.has(lastIndex())) {
-          probeIndex = lastIndex();
+        if (samples[samples.length - 1].index < count - 1) {
+          probeIndex = count - 1;
         }
       }
-      await probe(probeIndex, objectCount, signal);
-      bounds = getBounds(letter, objectCount, endIndex);
+      await probe(probeIndex, count, signal);
     }
-    return Math.min(bounds.upper.index, lastIndex());
   }
 
   return { locateLetter };

@@ -94,10 +94,12 @@ export function createContainerListing({ container, source, pageStore }) {
   }
 
   function acceptError(error) {
-    const clearedRows = CONTENT_GONE_CODES.includes(error.code)
-      ? EMPTY_SNAPSHOT
-      : {};
-    publish({ ...clearedRows, error });
+    if (CONTENT_GONE_CODES.includes(error.code)) {
+      freshPageIndexes.clear();
+      publish({ ...EMPTY_SNAPSHOT, error });
+    } else {
+      publish({ error });
+    }
   }
 
   async function requestPage(pageIndex) {

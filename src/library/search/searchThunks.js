@@ -1,3 +1,4 @@
+import { checkUpdateId } from '../listing/watchSource';
 import { forEachRange } from '../paging/forEachRange';
 import { getRangeObjects } from '../paging/readRange';
 import { loadSections } from '../sections';
@@ -76,6 +77,8 @@ export function searchSource(container, { canFilter, ...options }) {
       return canFilter ? filterContainer(services, container, options) : null;
     }
     const source = services.librarySources.getSource(container);
+    // A found album may be played from the page cache without being opened.
+    checkUpdateId({ source, pageStore: services.pageStore, container });
     const results = { ...NO_RESULTS, ...(await source.search(options)) };
     return isMissingContainers(results, options.query)
       ? { ...results, ...(await dispatch(filterSections(container, options))) }

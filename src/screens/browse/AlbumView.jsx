@@ -28,6 +28,21 @@ import { RecordCover } from './RecordCover';
 const ROW_HEIGHT = 56;
 const PLACEHOLDER_TITLE_WIDTHS = ['52%', '68%', '44%', '60%', '48%'];
 
+function describeAlbum(
+  { composer, artist, year, genre, durationSec },
+  trackCount,
+) {
+  const details = joinDetails(
+    year,
+    genre,
+    trackCount && formatCount(trackCount, 'track'),
+    formatTotalDuration(durationSec),
+  );
+  return composer && composer !== artist
+    ? `Composed by ${composer}\n${details}`
+    : details;
+}
+
 function TrackPlaceholders() {
   return (
     <LoadingPlaceholder>
@@ -66,6 +81,7 @@ function GroupHeading({ type, title, subtitle, margin }) {
 /** An album or a CD: its cover and details, then numbered tracks. */
 export function AlbumView({
   album,
+  scrollOffset,
   content,
   selection,
   onPress,
@@ -73,7 +89,7 @@ export function AlbumView({
 }) {
   const { container, listing, snapshot, firstPage } = content;
   const { pageMargin } = useLayout();
-  const { onScroll, bottomPadding } = useScreenScroll();
+  const { onScrollOffsetChange, bottomPadding } = useScreenScroll();
   const tracks = useMemo(
     () => (firstPage ? getRangeObjects(firstPage) : []),
     [firstPage],
@@ -86,6 +102,11 @@ export function AlbumView({
     error: snapshot.error,
     onRetry: listing.retry,
   };
+
+  function onScroll({ nativeEvent: { contentOffset } }) {
+    scrollOffset.set(contentOffset.y);
+    onScrollOffsetChange(contentOffset.y);
+  }
 
   const renderRow = ({ item: row, index }) =>
     row.type === 'track' ? (
@@ -126,13 +147,7 @@ export function AlbumView({
             cover={<RecordCover album={album} />}
             title={album.title}
             subtitle={album.artist}
-            details={joinDetails(
-              album.composer !== album.artist && album.composer,
-              album.year,
-              album.genre,
-              trackCount && formatCount(trackCount, 'track'),
-              formatTotalDuration(album.durationSec),
-            )}
+            details={describeAlbum(album, trackCount)}
             badge={<FormatBadge audioFormat={album.audioFormat} />}
           >
             <PlayButtons

@@ -1,9 +1,8 @@
 import { Fragment, useMemo, useState } from 'react';
+import { useSharedValue } from 'react-native-reanimated';
 import { useDispatch } from 'react-redux';
-import { ArtBackdrop } from '../../components/media/ArtBackdrop';
 import { Screen } from '../../components/screen/Screen';
 import { useLatestCallback } from '../../hooks/useLatestCallback';
-import { useLayout } from '../../hooks/useLayout';
 import { isAlbum } from '../../library/containerKinds';
 import { getPageAt } from '../../library/listing/createContainerListing';
 import { getRangeObjects } from '../../library/paging/readRange';
@@ -13,15 +12,13 @@ import { playFromRow } from '../../playback/containers/containerThunks';
 import { canSaveInPlaylist } from '../../playlists/playlistRules';
 import { AddMusicFilesButton } from '../phone/AddMusicFilesButton';
 import { PhoneLibraryGate } from '../phone/PhoneLibraryGate';
+import { AlbumBackdrop } from './AlbumBackdrop';
 import { summarizeAlbum } from './albumRows';
 import { AlbumView } from './AlbumView';
 import { DirectoryView } from './DirectoryView';
 import { SelectionBar } from './SelectionBar';
 import { useBrowseContent } from './useBrowseContent';
 import { useSelection } from './useSelection';
-
-const BACKDROP_HEIGHT = 440;
-const BACKDROP_TEXT_OFFSET = 0.66;
 
 /** Returns the album that `container` is shown as, or null for rows or a grid. */
 function getAlbum(container, firstPage) {
@@ -45,7 +42,7 @@ function getAlbum(container, firstPage) {
 /** Shows the Container `route.params.container` of any source. */
 export function BrowseScreen({ route, navigation }) {
   const dispatch = useDispatch();
-  const { topInset } = useLayout();
+  const scrollOffset = useSharedValue(0);
   const content = useBrowseContent(route.params.container);
   const { container, snapshot, firstPage } = content;
   const selection = useSelection(container);
@@ -94,11 +91,7 @@ export function BrowseScreen({ route, navigation }) {
       hasMiniPlayer
       headerActions={isPhone && content.section && <AddMusicFilesButton />}
       backdrop={
-        <ArtBackdrop
-          uri={album?.thumbnailUrl}
-          height={BACKDROP_HEIGHT + topInset}
-          textOffset={BACKDROP_TEXT_OFFSET}
-        />
+        album && <AlbumBackdrop album={album} scrollOffset={scrollOffset} />
       }
       footer={
         selection.isActive && (
@@ -112,7 +105,7 @@ export function BrowseScreen({ route, navigation }) {
     >
       <Gate>
         {album ? (
-          <AlbumView album={album} {...viewProps} />
+          <AlbumView album={album} scrollOffset={scrollOffset} {...viewProps} />
         ) : (
           <DirectoryView {...viewProps} />
         )}

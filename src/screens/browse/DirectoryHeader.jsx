@@ -59,6 +59,7 @@ export function DirectoryHeader({
   query,
   onChangeQuery,
   onShowActions,
+  rightMargin,
   onLayout,
 }) {
   const { container, title, snapshot, firstPage, sections, section } = content;
@@ -81,7 +82,10 @@ export function DirectoryHeader({
 
   return (
     <View
-      style={[styles.header, { paddingHorizontal: pageMargin }]}
+      style={[
+        styles.header,
+        { paddingLeft: pageMargin, paddingRight: rightMargin },
+      ]}
       onLayout={onLayout}
     >
       <PageTitle

@@ -140,6 +140,11 @@ export function DirectoryView({ content, selection, onPress, onShowActions }) {
               query={query}
               onChangeQuery={setQuery}
               onShowActions={onShowActions}
+              rightMargin={
+                indexTop < header.height
+                  ? layout.rightMargin
+                  : layout.leftMargin
+              }
               onLayout={header.onLayout}
             />
           }
