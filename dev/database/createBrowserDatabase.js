@@ -18,7 +18,8 @@ export function createBrowserDatabase({ name = 'faceplate' } = {}) {
         schema,
         migrations,
         useWebWorker: false,
-        useIncrementalIndexedDB: true,
+        // The incremental adapter logs a console error on every first launch.
+        useIncrementalIndexedDB: false,
         extraLokiOptions: { autosaveInterval: AUTOSAVE_INTERVAL_MS },
       });
     },

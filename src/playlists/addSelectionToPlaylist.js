@@ -5,8 +5,7 @@ import { showMessage } from '../messages/messagesSlice';
 import { addTracksToPlaylist } from './entryThunks';
 import {
   MAX_TRACK_COUNT,
-  UNSAVABLE_SOURCE_TEXT,
-  canSaveInPlaylist,
+  describeExclusions,
   validateName,
 } from './playlistRules';
 import { getTrackSource } from './playlistSelectors';
@@ -14,8 +13,9 @@ import { saveTracksAsPlaylist } from './playlistThunks';
 
 function collectTracks({ tracks, container }, signal) {
   return async (dispatch, getState) => {
-    if (!(tracks ?? [container]).every(canSaveInPlaylist)) {
-      return { errorText: UNSAVABLE_SOURCE_TEXT };
+    const exclusionText = describeExclusions(tracks ?? [container]);
+    if (exclusionText) {
+      return { errorText: exclusionText };
     }
     if (tracks) {
       return { tracks };

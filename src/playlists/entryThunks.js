@@ -1,7 +1,10 @@
 import { formatCount, formatNumber } from '../lib/formatting';
 import { showMessage } from '../messages/messagesSlice';
 import { describePlaylistError } from './describePlaylistError';
-import { selectPlaylistById } from './playlistSelectors';
+import {
+  selectPlaylistById,
+  selectPlaylistContents,
+} from './playlistSelectors';
 import {
   entriesInserted,
   entriesLoaded,
@@ -99,9 +102,14 @@ export function addTracksToPlaylist({ playlistId, tracks }) {
 
 export function movePlaylistEntry({ playlistId, entryId, toIndex }) {
   return async (dispatch, getState, { playlistRepository }) => {
+    const { status } = selectPlaylistContents(getState(), playlistId);
     dispatch(entryMoved({ playlistId, entryId, toIndex }));
     try {
       await playlistRepository.moveEntry({ entryId, toIndex });
+      if (status === 'loading') {
+        // The load that was already running has listed the previous order.
+        await dispatch(loadEntries(playlistId));
+      }
       await dispatch(refreshPlaylists([playlistId]));
     } catch (error) {
       await dispatch(revertChange(playlistId, error));

@@ -1,8 +1,8 @@
+import { isResolvable } from '../library/resolution/resolveTrack';
+
 export const MAX_NAME_LENGTH = 60;
 export const MAX_TRACK_COUNT = 20000;
 export const UNSAVABLE_SOURCE_TEXT = 'USB and CD tracks can’t go in playlists.';
-
-const SAVABLE_SOURCE_TYPES = ['networkServer', 'phone'];
 
 /** A change that a playlist rule rejects. `userMessage` explains the rule. */
 export class PlaylistRuleError extends Error {
@@ -14,9 +14,24 @@ export class PlaylistRuleError extends Error {
   }
 }
 
-/** USB, CD and streaming tracks have no identity that outlasts the medium. */
-export function canSaveInPlaylist({ sourceType }) {
-  return SAVABLE_SOURCE_TYPES.includes(sourceType);
+/** Returns the user's sentence for why `object` cannot be saved, or null. */
+export function getExclusionReason(object) {
+  if (object.sourceType === 'usb' || object.sourceType === 'cd') {
+    return UNSAVABLE_SOURCE_TEXT;
+  }
+  return isResolvable(object)
+    ? null
+    : 'Tracks started by another app or a streaming service can’t go in playlists.';
+}
+
+export function canSaveInPlaylist(object) {
+  return getExclusionReason(object) === null;
+}
+
+/** Returns the different reasons among `objects` as one text, or null. */
+export function describeExclusions(objects) {
+  const reasons = new Set(objects.map(getExclusionReason).filter(Boolean));
+  return [...reasons].join(' ') || null;
 }
 
 export function normalizeName(name) {
@@ -62,7 +77,7 @@ export function assertTracksFit(tracks, currentTrackCount) {
     throw new PlaylistRuleError(
       'unsavableSource',
       `sourceType=${unsavableTrack.sourceType} cannot be saved in a playlist`,
-      UNSAVABLE_SOURCE_TEXT,
+      getExclusionReason(unsavableTrack),
     );
   }
   const trackCount = currentTrackCount + tracks.length;

@@ -4,6 +4,7 @@ import { describePlaylistError } from './describePlaylistError';
 import { selectPlaylistById } from './playlistSelectors';
 import {
   canSaveInPlaylist,
+  describeExclusions,
   normalizeName,
   UNSAVABLE_SOURCE_TEXT,
 } from './playlistRules';
@@ -98,7 +99,7 @@ export function saveTracksAsPlaylist({ name, tracks }) {
     const savableTracks = tracks.filter(canSaveInPlaylist);
     const skippedCount = tracks.length - savableTracks.length;
     if (savableTracks.length === 0 && skippedCount > 0) {
-      return { errorText: UNSAVABLE_SOURCE_TEXT };
+      return { errorText: describeExclusions(tracks) };
     }
     const result = await dispatch(
       createPlaylist({ name, tracks: savableTracks }),
@@ -106,11 +107,15 @@ export function saveTracksAsPlaylist({ name, tracks }) {
     if (result.errorText) {
       return result;
     }
+    const skippedNoun =
+      describeExclusions(tracks) === UNSAVABLE_SOURCE_TEXT
+        ? 'USB or CD track'
+        : 'track';
     const savedCount = formatCount(savableTracks.length, 'track');
     const savedText = `Saved ${savedCount} to “${normalizeName(name)}”`;
     const text =
       skippedCount > 0
-        ? `${savedText}. Skipped ${formatCount(skippedCount, 'USB or CD track')}.`
+        ? `${savedText}. Skipped ${formatCount(skippedCount, skippedNoun)}.`
         : savedText;
     dispatch(showMessage({ text }));
     return { ...result, skippedCount };

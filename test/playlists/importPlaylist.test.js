@@ -2,6 +2,7 @@ import { Buffer } from 'buffer';
 import { resolveTrack } from '../../src/library/resolution/resolveTrack';
 import { exportPlaylist } from '../../src/playlists/exportThunks';
 import { importPlaylist } from '../../src/playlists/import/importThunks';
+import { chooseCandidate } from '../../src/playlists/snapshotThunks';
 import { buildFlacFile } from '../fakes/buildFlacFile';
 import { createFakeFiles } from '../fakes/fakeFiles';
 import { createServerTrack } from './support/playlistTracks';
@@ -117,6 +118,21 @@ describe.each(['minidlna', 'gerbera'])('on a server like %s', profile => {
       },
     ]);
   });
+});
+
+test('a choice for one undecided entry leaves another of that title undecided', async () => {
+  const app = await startPlaylistApp({ tracks: TRACKS });
+  const { playlistId, tracks } = await importText(app, 'Ebb.mp3\nEbb.flac');
+  const { candidates } = await app.dispatch(resolveTrack(tracks[0]));
+
+  await app.dispatch(
+    chooseCandidate({ previousTrack: tracks[0], track: candidates[0] }),
+  );
+
+  expect(await app.listStoredEntries(playlistId)).toMatchObject([
+    { resolutionStatus: 'resolved', track: candidates[0] },
+    { resolutionStatus: 'ambiguous' },
+  ]);
 });
 
 test('matches a phone file by its path', async () => {

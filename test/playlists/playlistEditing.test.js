@@ -54,6 +54,17 @@ test('adds a track twice and says so', async () => {
   ]);
 });
 
+test('recognizes a track that is added again from another view', async () => {
+  const { add, browseTracks, getMessageTexts } = await setUp([]);
+  await add({ tracks: await browseTracks(['Album', 'Tides']) });
+
+  await add({ tracks: await browseTracks(['Artist', 'Test Artist', 'Tides']) });
+
+  expect(getMessageTexts()).toContain(
+    'Added 2 tracks to “Evening”. 2 were already there.',
+  );
+});
+
 test('rejects a USB track with the reason', async () => {
   const { add } = await setUp([]);
 
@@ -62,6 +73,16 @@ test('rejects a USB track with the reason', async () => {
   });
 
   expect(result.errorText).toBe('USB and CD tracks can’t go in playlists.');
+});
+
+test('rejects a track that another app started, whose server is unknown', async () => {
+  const { add } = await setUp([]);
+
+  const result = await add({
+    tracks: [createServerTrack('A', { serverId: null })],
+  });
+
+  expect(result.errorText).toContain('started by another app');
 });
 
 test('saving a mixed queue skips USB and CD tracks and reports the count', async () => {

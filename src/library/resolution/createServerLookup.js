@@ -45,7 +45,7 @@ export function createServerLookup(description, services) {
   }
 
   async function getTrack(objectId) {
-    const object = objectId ? await getObject(objectId) : null;
+    const object = await getObject(objectId);
     return isTrack(object) ? object : null;
   }
 

@@ -19,9 +19,16 @@ import {
  * @property {AbortSignal} [signal] Stops that browse.
  */
 
-const RESOLVABLE_SOURCE_TYPES = ['networkServer', 'phone'];
 const OFFLINE = Object.freeze({ status: 'offline' });
 const CONNECTION_ERROR_CODES = ['timeout', 'unreachable', 'httpStatus'];
+
+/** Only the phone and a known server can find a track again later. */
+export function isResolvable({ sourceType, serverId }) {
+  return (
+    sourceType === 'phone' ||
+    (sourceType === 'networkServer' && Boolean(serverId))
+  );
+}
 
 async function findOnServer(saved, services, options, canReconnect = true) {
   try {
@@ -67,12 +74,12 @@ function createAnnouncement(saved, { status, track }) {
 
 /**
  * Checks the snapshot `saved` before it plays, and announces the result to
- * whatever stores it. USB, CD and streaming tracks resolve to themselves. The
- * thunk resolves with a `Resolution` and never rejects.
+ * whatever stores it. A track that is not `isResolvable` resolves to itself.
+ * The thunk resolves with a `Resolution` and never rejects.
  */
 export function resolveTrack(saved, options) {
   return async (dispatch, getState, services) => {
-    if (!RESOLVABLE_SOURCE_TYPES.includes(saved.sourceType)) {
+    if (!isResolvable(saved)) {
       return { status: 'resolved', track: saved };
     }
     const resolution = await findSavedTrack(saved, services, options);

@@ -14,9 +14,8 @@ import { formatCount } from '../../lib/formatting';
 import { addSelectionToPlaylist } from '../../playlists/addSelectionToPlaylist';
 import { describePlaylistError } from '../../playlists/describePlaylistError';
 import {
-  canSaveInPlaylist,
+  describeExclusions,
   truncateName,
-  UNSAVABLE_SOURCE_TEXT,
 } from '../../playlists/playlistRules';
 import {
   selectPlaylists,
@@ -92,8 +91,11 @@ function PlaylistPicker({ selection, onClose }) {
     }
   }
 
-  if (!(selection.tracks ?? [selection.container]).every(canSaveInPlaylist)) {
-    return <SheetError text={UNSAVABLE_SOURCE_TEXT} />;
+  const exclusionText = describeExclusions(
+    selection.tracks ?? [selection.container],
+  );
+  if (exclusionText) {
+    return <SheetError text={exclusionText} />;
   }
   if (status === 'loading') {
     return (

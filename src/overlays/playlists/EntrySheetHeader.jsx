@@ -7,6 +7,10 @@ import {
 } from '../../lib/formatting';
 
 export function EntrySheetHeader({ track }) {
+  const lines = [
+    joinDetails(track.artist, track.album),
+    joinDetails(formatDuration(track.durationSec), formatAudioFormat(track)),
+  ];
   return (
     <MediaSheetHeader
       art={
@@ -17,12 +21,7 @@ export function EntrySheetHeader({ track }) {
         />
       }
       title={track.title}
-      subtitle={joinDetails(
-        track.artist,
-        track.album,
-        formatDuration(track.durationSec),
-        formatAudioFormat(track),
-      )}
+      subtitle={lines.filter(Boolean).join('\n')}
     />
   );
 }

@@ -4,21 +4,16 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { Artwork } from '../../components/media/Artwork';
 import { BottomSheet, SheetSection } from '../../components/sheets/BottomSheet';
 import { SheetRow } from '../../components/sheets/SheetRow';
 import { Spinner } from '../../components/ui/Spinner';
 import { Text } from '../../components/ui/Text';
 import { selectMediaServers } from '../../devices/deviceSelectors';
 import { useLifetimeSignal } from '../../hooks/useLifetimeSignal';
-import {
-  formatAudioFormat,
-  formatDuration,
-  joinDetails,
-} from '../../lib/formatting';
 import { resolveTrack } from '../../library/resolution/resolveTrack';
 import { getTrackSource } from '../../playlists/playlistSelectors';
 import { chooseCandidate } from '../../playlists/snapshotThunks';
+import { CandidateCard } from './CandidateCard';
 import { EntrySheetHeader } from './EntrySheetHeader';
 
 function describeResolution(resolution, source) {
@@ -48,22 +43,6 @@ function describeResolution(resolution, source) {
     default:
       return [`Looking on ${sourceName}…`, 'This can take a few seconds.'];
   }
-}
-
-function describeCandidate(track) {
-  const size = track.sizeBytes && `${(track.sizeBytes / 1e6).toFixed(1)} MB`;
-  return [
-    joinDetails(track.artist, track.album, track.year),
-    joinDetails(
-      track.trackNumber && `Track ${track.trackNumber}`,
-      formatDuration(track.durationSec),
-      formatAudioFormat(track),
-      size,
-    ),
-    track.containerTitlePath.slice(-3).join(' / '),
-  ]
-    .filter(Boolean)
-    .join('\n');
 }
 
 /**
@@ -118,13 +97,11 @@ function Resolution({ entry, onPlay, onRemove, onClose }) {
         {resolution === null && <Spinner />}
       </SheetSection>
       {resolution?.candidates?.map(track => (
-        <SheetRow
+        <CandidateCard
           key={track.id}
-          leading={
-            <Artwork uri={track.thumbnailUrl} title={track.album} size={56} />
-          }
-          label={track.title}
-          description={describeCandidate(track)}
+          track={track}
+          saved={entry.track}
+          candidates={resolution.candidates}
           onPress={closeAnd(() =>
             dispatch(chooseCandidate({ previousTrack: entry.track, track })),
           )}

@@ -5,7 +5,7 @@ import { formatCount } from '../../lib/formatting';
 import { selectQueueEntries } from '../../playback/playbackSelectors';
 import {
   canSaveInPlaylist,
-  UNSAVABLE_SOURCE_TEXT,
+  describeExclusions,
 } from '../../playlists/playlistRules';
 import { saveTracksAsPlaylist } from '../../playlists/playlistThunks';
 
@@ -14,7 +14,7 @@ function describeQueue(tracks) {
   const skippedCount = tracks.length - savableCount;
   const savedText = `${formatCount(savableCount, 'track')} will be saved.`;
   return skippedCount > 0
-    ? `${savedText} ${formatCount(skippedCount, 'track')} will be skipped: ${UNSAVABLE_SOURCE_TEXT}`
+    ? `${savedText} ${formatCount(skippedCount, 'track')} will be skipped. ${describeExclusions(tracks)}`
     : savedText;
 }
 

@@ -1,5 +1,4 @@
 import { Q } from '@nozbe/watermelondb';
-import { matchesSavedTrack } from '../../library/resolution/resolutionActions';
 import { convertRowToEntry } from './entryRows';
 import { ENTRIES_TABLE, PLAYLISTS_TABLE } from './schema';
 
@@ -20,7 +19,7 @@ const COVER_COUNT = 4;
 const COVER_ENTRY_COUNT = 60;
 
 // Keeps a statement below SQLite's limit of 1,000,000 bytes.
-const MAX_IDS_PER_QUERY = 500;
+const MAX_VALUE_COUNT = 500;
 
 export function queryEntries(database, playlistId, ...conditions) {
   return database
@@ -40,41 +39,51 @@ export async function listEntries(database, { playlistId, limit }) {
   return rows.map(convertRowToEntry);
 }
 
-/** Lists the entries of every playlist that refer to one of `objectIds`. */
-export async function listEntriesByObjectId(
-  database,
-  { objectIds, playlistId },
-) {
-  const conditions = playlistId ? [Q.where('playlist_id', playlistId)] : [];
-  const uniqueIds = [...new Set(objectIds)];
+async function listRowsByValue(database, columnName, values, ...conditions) {
+  const uniqueValues = [...new Set(values)];
   let rows = [];
-  for (let start = 0; start < uniqueIds.length; start += MAX_IDS_PER_QUERY) {
-    const ids = uniqueIds.slice(start, start + MAX_IDS_PER_QUERY);
+  for (let start = 0; start < uniqueValues.length; start += MAX_VALUE_COUNT) {
+    const batch = uniqueValues.slice(start, start + MAX_VALUE_COUNT);
     const query = database
       .get(ENTRIES_TABLE)
-      .query(Q.where('object_id', Q.oneOf(ids)), ...conditions);
+      .query(Q.where(columnName, Q.oneOf(batch)), ...conditions);
     rows = rows.concat(await query.unsafeFetchRaw());
   }
+  return rows;
+}
+
+/** Lists the entries of every playlist that refer to one of `objectIds`. */
+export async function listEntriesByObjectId(database, { objectIds }) {
+  const rows = await listRowsByValue(database, 'object_id', objectIds);
   return rows.map(row => ({
     ...convertRowToEntry(row),
     playlistId: row.playlist_id,
   }));
 }
 
+// Without the object ID, which differs between the views of one server.
+const getRecordingKey = track =>
+  JSON.stringify([
+    track.serverId,
+    track.title,
+    track.artist,
+    track.album,
+    track.trackNumber,
+    track.sizeBytes,
+  ]);
+
 /** Counts the `tracks` that the playlist already holds. */
 export async function countDuplicates(database, { playlistId, tracks }) {
-  const entries = await listEntriesByObjectId(database, {
-    playlistId,
-    objectIds: tracks.map(track => track.objectId),
-  });
-  const savedTracksById = new Map(
-    entries.map(({ track }) => [track.id, track]),
+  const rows = await listRowsByValue(
+    database,
+    'title',
+    tracks.map(track => track.title),
+    Q.where('playlist_id', playlistId),
   );
-  return tracks.filter(track => {
-    const saved = savedTracksById.get(track.id);
-    const { containerTitlePath } = track;
-    return saved && matchesSavedTrack({ ...saved, containerTitlePath }, track);
-  }).length;
+  const savedKeys = new Set(
+    rows.map(row => getRecordingKey(convertRowToEntry(row).track)),
+  );
+  return tracks.filter(track => savedKeys.has(getRecordingKey(track))).length;
 }
 
 function listCoverUrls(entries) {

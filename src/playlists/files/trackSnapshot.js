@@ -58,7 +58,6 @@ export function parseSnapshot(value) {
   const isValid =
     canSaveInPlaylist(fields) &&
     fields.objectId !== undefined &&
-    (fields.sourceType === 'phone' || fields.serverId !== undefined) &&
     Array.isArray(path) &&
     path.every(title => typeof title === 'string');
   return isValid ? createTrack({ ...fields, containerTitlePath: path }) : null;

@@ -1,5 +1,6 @@
 import { parseHttpUrl } from '../../lib/url';
 import { findSavedTrack } from '../../library/resolution/resolveTrack';
+import { isUndecidedTrack } from './undecidedTrack';
 
 /** Drops each URL that is not on the host of the track's own, known server. */
 function removeForeignUrls(track, servers) {
@@ -24,7 +25,7 @@ export async function adoptSnapshot(snapshot, { servers, services }) {
   if (track.sourceType !== 'phone') {
     return {
       track,
-      resolutionStatus: track.objectId ? 'resolved' : 'ambiguous',
+      resolutionStatus: isUndecidedTrack(track) ? 'ambiguous' : 'resolved',
     };
   }
   const resolution = await findSavedTrack(track, services);

@@ -1,8 +1,11 @@
-import { createTrack } from '../../lib/mediaObjects';
+import { sleep } from '../../lib/async';
 import { adoptSnapshot } from './adoptSnapshot';
 import { buildEntryHints } from './buildEntryHints';
 import { createCandidateSources } from './createCandidateSources';
 import { selectEntryMatch } from './selectEntryMatch';
+import { createUndecidedTrack } from './undecidedTrack';
+
+const ENTRIES_PER_YIELD = 100;
 
 /**
  * An entry of the file that does not play yet.
@@ -13,19 +16,6 @@ import { selectEntryMatch } from './selectEntryMatch';
  * @property {'notFound'|'ambiguous'} status
  * @property {boolean} isKept Whether the playlist holds a marked entry for it.
  */
-
-/** A snapshot that no track equals, so that resolution lets the user choose. */
-function createUndecidedTrack(candidate) {
-  const { sourceType, serverId, title, artist, containerTitlePath } = candidate;
-  return createTrack({
-    sourceType,
-    serverId,
-    objectId: '',
-    title,
-    artist,
-    containerTitlePath,
-  });
-}
 
 async function matchForeignEntry(m3uEntry, sources) {
   const hints = buildEntryHints(m3uEntry);
@@ -51,6 +41,10 @@ export async function matchM3uEntries(m3uEntries, options) {
   const entries = [];
   const problems = [];
   for (const [index, m3uEntry] of m3uEntries.entries()) {
+    if ((index + 1) % ENTRIES_PER_YIELD === 0) {
+      // Matching in memory never waits, which would block drawing and Cancel.
+      await sleep(0, signal);
+    }
     if (signal?.aborted) {
       break;
     }

@@ -8,6 +8,7 @@ import {
   DetailHeader,
 } from '../../components/media/DetailHeader';
 import { CoverMosaic } from '../../components/playlists/CoverMosaic';
+import { PageTitle } from '../../components/screen/PageTitle';
 import { Button } from '../../components/ui/Button';
 import { IconButton } from '../../components/ui/IconButton';
 import { selectActiveDevice } from '../../devices/deviceSelectors';
@@ -47,6 +48,25 @@ export function PlaylistHeader({ playlist, isLoaded, onPlay, onOpenMenu }) {
   const isNarrow = contentWidth < NARROW_CONTENT_WIDTH;
   const hasRoomForDevice =
     device?.name.length <= MAX_DEVICE_NAME_LENGTH && !isNarrow && !isLargeText;
+  const menuButton = (
+    <IconButton
+      icon={Ellipsis}
+      variant="outline"
+      label={`More for ${playlist.name}`}
+      onPress={onOpenMenu}
+      style={styles.menuButton}
+    />
+  );
+  if (playlist.trackCount === 0) {
+    return (
+      <PageTitle
+        eyebrow="Playlist"
+        title={playlist.name}
+        trailing={menuButton}
+        style={{ paddingHorizontal: pageMargin }}
+      />
+    );
+  }
   return (
     <DetailHeader
       cover={
@@ -65,33 +85,21 @@ export function PlaylistHeader({ playlist, isLoaded, onPlay, onOpenMenu }) {
       style={{ paddingHorizontal: pageMargin }}
     >
       <View style={styles.actions}>
-        {playlist.trackCount > 0 && (
-          <>
-            <Button
-              variant="primary"
-              icon={Play}
-              isIconFilled
-              label={
-                hasRoomForDevice ? `Play all on ${device.name}` : 'Play all'
-              }
-              onPress={() => onPlay({ shuffle: false })}
-              style={styles.playButton}
-            />
-            <IconButton
-              icon={Shuffle}
-              variant="outline"
-              label="Shuffle"
-              onPress={() => onPlay({ shuffle: true })}
-            />
-          </>
-        )}
-        <IconButton
-          icon={Ellipsis}
-          variant="outline"
-          label={`More for ${playlist.name}`}
-          onPress={onOpenMenu}
-          style={playlist.trackCount > 0 && styles.menuButton}
+        <Button
+          variant="primary"
+          icon={Play}
+          isIconFilled
+          label={hasRoomForDevice ? `Play all on ${device.name}` : 'Play all'}
+          onPress={() => onPlay({ shuffle: false })}
+          style={styles.playButton}
         />
+        <IconButton
+          icon={Shuffle}
+          variant="outline"
+          label="Shuffle"
+          onPress={() => onPlay({ shuffle: true })}
+        />
+        {menuButton}
       </View>
     </DetailHeader>
   );

@@ -1,0 +1,36 @@
+import { activateDevice } from '../../src/devices/deviceThunks';
+import { addDeviceByUrl } from '../../src/devices/discoveryThunks';
+import { selectQueueEntries } from '../../src/playback/playbackSelectors';
+import { playPlaylist } from '../../src/playlists/playPlaylist';
+import { createFakeRenderer } from '../fakes/fakeRenderer';
+import { startPlaylistApp } from './support/startPlaylistApp';
+
+/** Plays a playlist of `trackCount` entries from a server that was rebuilt. */
+async function playRebuiltPlaylist(trackCount) {
+  const app = await startPlaylistApp({
+    generatedLibrary: { trackCount: 50, directory: 'All' },
+  });
+  const renderer = app.network.addDevice(createFakeRenderer({ name: 'Study' }));
+  const [device] = await app.dispatch(addDeviceByUrl(renderer.descriptionUrl));
+  await app.dispatch(activateDevice(device.id));
+  const libraryTracks = await app.browseTracks(['Folder', 'All']);
+  const tracks = Array.from({ length: trackCount }, (_, index) => ({
+    ...libraryTracks[index % libraryTracks.length],
+  }));
+  const playlistId = await app.createOpenPlaylist(tracks);
+  app.server.rebuildDatabase();
+  app.server.clearRequests();
+
+  await app.dispatch(playPlaylist({ playlistId }));
+  await jest.advanceTimersByTimeAsync(3000);
+
+  expect(selectQueueEntries(app.getState())).toHaveLength(trackCount);
+  expect(renderer.getPlayedTitles()).toEqual([tracks[0].title]);
+  return { requestCount: app.server.getActions().length };
+}
+
+test('5,000 tracks start after as few server requests as 50', async () => {
+  expect(await playRebuiltPlaylist(5000)).toEqual(
+    await playRebuiltPlaylist(50),
+  );
+});
