@@ -10,7 +10,8 @@ import { convertPlayInfo, getTagKey, IDLE_STATUS } from './playInfo';
 export function createStreamingControl(api, deviceId) {
   async function readSession() {
     const playInfo = await api.read('netusb/getPlayInfo');
-    return playInfo.input === 'spotify' ? playInfo : null;
+    const hasMedia = playInfo.playback !== 'stop' || Boolean(playInfo.track);
+    return playInfo.input === 'spotify' && hasMedia ? playInfo : null;
   }
 
   async function getStatus() {

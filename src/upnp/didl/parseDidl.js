@@ -5,6 +5,9 @@ import { escapePropertyValues, removeRedundantMarkup } from './rewriteMarkup';
 
 const OBJECT_START_PATTERN = /<(?:\w+:)?(?:item|container)[\s>]/g;
 
+// Larger than any requested page; bounds the work that a garbage response causes.
+export const MAX_REPAIRED_OBJECT_COUNT = 1000;
+
 function isObjectElement(element) {
   return element.name === 'item' || element.name === 'container';
 }
@@ -33,6 +36,9 @@ function parseObjectElements(xml) {
     elements.length === startIndexes.length &&
     !hasUnclosedProperty(elements[elements.length - 1])
   ) {
+    return elements;
+  }
+  if (startIndexes.length > MAX_REPAIRED_OBJECT_COUNT) {
     return elements;
   }
   // A malformed object swallows those after it, so parse each one separately.

@@ -95,3 +95,8 @@ test('reads no level while the volume is disabled', async () => {
   const { volume } = await connectDevice({ isVolumeDisabled: true });
   expect((await volume.getVolume()).level).toBeNull();
 });
+
+test('selecting the streaming input does not link it', async () => {
+  const { streaming } = await connectDevice({ inputId: 'spotify' });
+  expect(await streaming.getLinkStatus()).toBe('notLinked');
+});

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { buildTrackMetadata } from '../../../src/upnp/didl/buildDidl';
 import {
+  MAX_REPAIRED_OBJECT_COUNT,
   parseDidl,
   parseTrackMetadata,
 } from '../../../src/upnp/didl/parseDidl';
@@ -93,6 +94,14 @@ describe('pages', () => {
     expect(listTitles(parseItems(...titles.map(buildTitledItem)))).toEqual(
       titles,
     );
+  });
+
+  test.each([
+    [MAX_REPAIRED_OBJECT_COUNT, MAX_REPAIRED_OBJECT_COUNT],
+    [MAX_REPAIRED_OBJECT_COUNT + 1, 0],
+  ])('of %i malformed items, repairs %i', (itemCount, expectedCount) => {
+    const page = parseItems(buildTitledItem('<Live>').repeat(itemCount));
+    expect(page.objects).toHaveLength(expectedCount);
   });
 
   test('a corrupted item never hides the others', () => {
