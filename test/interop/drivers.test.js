@@ -1,0 +1,70 @@
+import { createNodePlatform } from '../../dev/node/createNodePlatform';
+import { createDeviceControls } from '../../src/drivers/createDeviceControls';
+import { createHttpServer } from '../../src/http/createHttpServer';
+import { createUpnpClient } from '../../src/upnp/createUpnpClient';
+import { setUpTestNetwork } from './support/setUpTestNetwork';
+import { waitUntil } from './support/waitUntil';
+
+const SKIP_COUNT = 20;
+
+describe.each(['gmediarender', 'rygel'])('%s', rendererName => {
+  const network = setUpTestNetwork({
+    programs: ['minidlna', rendererName],
+    tracks: [{ title: 'First', durationSec: 30 }],
+  });
+  let httpServer;
+  let upnpClient;
+  let description;
+  let controls;
+
+  beforeEach(async () => {
+    const platform = createNodePlatform({ localAddress: network.address });
+    httpServer = createHttpServer(platform);
+    await httpServer.listen(network.address);
+    upnpClient = createUpnpClient({ ...platform, httpServer });
+    [description] = await upnpClient.getDescriptions(
+      network[rendererName].descriptionUrl,
+    );
+    ({ controls } = await createDeviceControls({
+      description,
+      upnpClient,
+      http: platform.http,
+    }));
+  });
+  afterEach(() => httpServer.close());
+
+  test('sends an event when the volume changes', async () => {
+    const onEvent = jest.fn();
+    const unsubscribe = upnpClient.subscribe(
+      description.services.RenderingControl,
+      onEvent,
+    );
+    await waitUntil(() => onEvent.mock.calls.length > 0);
+    onEvent.mockClear();
+    await controls.volume.setLevel(50);
+    await waitUntil(() => onEvent.mock.calls.length > 0);
+    unsubscribe();
+    expect(onEvent).toHaveBeenCalledWith(
+      expect.objectContaining({ Volume: '50' }),
+    );
+  });
+
+  test('keeps playing after loads in quick succession', async () => {
+    const [server] = await upnpClient.getDescriptions(
+      network.minidlna.descriptionUrl,
+    );
+    const objectId = await network.minidlna.getObjectId(['Music', 'All Music']);
+    const [track] = (await upnpClient.browse(server, { objectId })).objects;
+    for (let skipIndex = 0; skipIndex < SKIP_COUNT; skipIndex += 1) {
+      await controls.output.loadTrack(track);
+      await controls.output.play();
+    }
+    await waitUntil(
+      async () => (await controls.output.getStatus()).positionSec >= 1,
+    );
+    expect(await controls.output.getStatus()).toMatchObject({
+      status: 'playing',
+      uri: track.uri,
+    });
+  });
+});
