@@ -23,12 +23,13 @@ describe('a 10,000-track MiniDLNA directory', () => {
 
   async function createListing() {
     const platform = createTestPlatform();
-    const requestSpy = jest.spyOn(platform.http, 'request');
     const store = await startApp({ server: network.minidlna, platform });
     const container = await findContainer(network.minidlna, [
       'Browse Folders',
       'Large',
     ]);
+    // Discovery has finished, including its Browse requests that probe for tag editing.
+    const requestSpy = jest.spyOn(platform.http, 'request');
     const countBrowseRequests = () =>
       requestSpy.mock.calls.filter(([{ body }]) => body?.includes(':Browse '))
         .length;
