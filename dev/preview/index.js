@@ -8,7 +8,7 @@ import { createBrowserDatabase } from '../database/createBrowserDatabase';
 import { createDemoNetwork } from '../demo/createDemoNetwork';
 import { createDemoPhoneFiles } from '../demo/phoneFiles/createDemoPhoneFiles';
 import { seedDemoPlaylists } from '../demo/seedDemoPlaylists';
-import { browserKeyValueStore } from './browserKeyValueStore';
+import { createBrowserKeyValueStore } from './browserKeyValueStore';
 import { mountPanel } from './panel/mountPanel';
 
 const query = new URLSearchParams(window.location.search);
@@ -18,7 +18,7 @@ const demoNetwork = createDemoNetwork({ artBaseUrl: window.location.origin });
 const platform = createFakePlatform({
   network: demoNetwork.network,
   os,
-  keyValueStore: browserKeyValueStore,
+  keyValueStore: createBrowserKeyValueStore(),
   database: createBrowserDatabase(),
   files: createDemoPhoneFiles({ os }),
 });
