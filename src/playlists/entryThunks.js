@@ -16,7 +16,8 @@ import { refreshPlaylists } from './playlistThunks';
 
 export const FIRST_PAGE_ENTRY_COUNT = 50;
 
-function loadEntries(playlistId, limit) {
+/** Loads the entries of an open playlist; the first `limit` when given. */
+export function loadEntries(playlistId, limit) {
   return async (dispatch, getState, { playlistRepository }) => {
     try {
       const entries = await playlistRepository.listEntries({

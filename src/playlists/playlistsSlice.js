@@ -21,7 +21,10 @@ const playlistsSlice = createSlice({
     /** @type {'loading'|'ready'|'newerVersion'|'unreadable'} */
     status: 'loading',
     playlistsById: {},
-    /** `{entries, status: 'loading'|'ready'|'failed'}` of each open playlist. */
+    /**
+     * `{entries, status: 'loading'|'ready'|'failed', screenCount}` of each
+     * playlist that is open, which it can be in several routes of the stack.
+     */
     contentsById: {},
   },
   reducers: {
@@ -40,17 +43,25 @@ const playlistsSlice = createSlice({
       delete state.playlistsById[playlistId];
     },
     playlistOpened(state, { payload: playlistId }) {
-      state.contentsById[playlistId] = { entries: [], status: 'loading' };
+      state.contentsById[playlistId] ??= {
+        entries: [],
+        status: 'loading',
+        screenCount: 0,
+      };
+      state.contentsById[playlistId].screenCount += 1;
     },
     playlistClosed(state, { payload: playlistId }) {
-      delete state.contentsById[playlistId];
+      const contents = state.contentsById[playlistId];
+      contents.screenCount -= 1;
+      if (contents.screenCount === 0) {
+        delete state.contentsById[playlistId];
+      }
     },
     entriesLoaded(state, { payload: { playlistId, entries, status } }) {
-      if (state.contentsById[playlistId]) {
-        state.contentsById[playlistId] = {
-          entries: Object.freeze(entries),
-          status,
-        };
+      const contents = state.contentsById[playlistId];
+      if (contents) {
+        contents.entries = Object.freeze(entries);
+        contents.status = status;
       }
     },
     entriesInserted(state, { payload: { playlistId, index, entries } }) {

@@ -6,6 +6,7 @@ import {
   openPlaylist,
   removePlaylistEntry,
 } from '../../src/playlists/entryThunks';
+import { playlistClosed } from '../../src/playlists/playlistsSlice';
 import { saveTracksAsPlaylist } from '../../src/playlists/playlistThunks';
 import { createAlbumTracks } from '../fakes/mediaServer/tracks';
 import { createDatabasePath, executeSql } from './support/databaseFiles';
@@ -27,6 +28,15 @@ test('opens a playlist that is longer than its first page', async () => {
   const { playlistId, getTitles } = await setUp(createTitles(120));
 
   expect(getTitles(playlistId)).toEqual(createTitles(120));
+});
+
+test('keeps the entries for one screen when a second one closes', async () => {
+  const { playlistId, dispatch, getTitles } = await setUp(['A']);
+  await dispatch(openPlaylist(playlistId));
+
+  await dispatch(playlistClosed(playlistId));
+
+  expect(getTitles(playlistId)).toEqual(['A']);
 });
 
 test('adds an album in play order', async () => {

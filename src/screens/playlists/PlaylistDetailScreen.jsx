@@ -1,4 +1,5 @@
 import ListPlus from 'lucide-react-native/icons/list-plus';
+import ListX from 'lucide-react-native/icons/list-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useCallback, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
@@ -15,8 +16,8 @@ import { EntryActionsSheet } from '../../overlays/playlists/EntryActionsSheet';
 import { MissingTrackSheet } from '../../overlays/playlists/MissingTrackSheet';
 import { PlaylistActionsSheet } from '../../overlays/playlists/PlaylistActionsSheet';
 import {
+  loadEntries,
   movePlaylistEntry,
-  openPlaylist,
   removePlaylistEntry,
 } from '../../playlists/entryThunks';
 import { selectPlaylistById } from '../../playlists/playlistSelectors';
@@ -71,6 +72,7 @@ export function PlaylistDetailScreen({ navigation, route }) {
       wifiRequirement="never"
       hasMiniPlayer
     >
+      {!playlist && <EmptyState icon={ListX} title="Playlist deleted" />}
       {playlist && (
         <ReorderableList
           entries={entries}
@@ -88,7 +90,7 @@ export function PlaylistDetailScreen({ navigation, route }) {
           ListEmptyComponent={
             <EntriesPlaceholder
               status={status}
-              onRetry={() => dispatch(openPlaylist(playlistId))}
+              onRetry={() => dispatch(loadEntries(playlistId))}
               onBrowse={() => navigation.popToTop()}
             />
           }
