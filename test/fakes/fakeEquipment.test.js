@@ -139,6 +139,24 @@ describe('fake media server', () => {
     expect(server.getTrack('Three')).toEqual(savedTrack);
   });
 
+  test('moves a track to the album that UpdateObject names', async () => {
+    const { client, description, server, browseTitles } = await setUpEquipment({
+      serverOptions: { tracks: TRACKS.slice(0, 1), updateObject: 'works' },
+    });
+    await client.invokeAction(
+      description.services.ContentDirectory,
+      'UpdateObject',
+      {
+        ObjectID: server.getTrack('One').objectId,
+        CurrentTagValue: '<upnp:album>Tides</upnp:album>',
+        NewTagValue: '<upnp:album>Ebb\\, Flood</upnp:album>',
+      },
+    );
+    expect(await browseTitles(server.getObjectId(['Album']))).toEqual([
+      'Ebb, Flood',
+    ]);
+  });
+
   test('evaluates escaped search criteria', async () => {
     const { client, description } = await setUpEquipment();
     const page = await client.search(description, {

@@ -135,7 +135,7 @@ export function createContentDirectoryService({ device, tree }) {
     if (isContainer(entry) || entry.isRestricted) {
       throw new UpnpFault(711, 'Restricted object');
     }
-    Object.assign(entry, parseTagChanges(entry, args));
+    tree.retagTrack(entry, parseTagChanges(entry, args));
     markChanged();
   }
 

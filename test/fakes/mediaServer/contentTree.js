@@ -38,6 +38,12 @@ function getOrAddContainer(parent, key, properties) {
 const getOrAddNamed = (parent, title, upnpClass = CLASSES.directory) =>
   getOrAddContainer(parent, title, { title, upnpClass });
 
+const getGrouping = track => ({
+  artist: track.albumArtist ?? track.artist ?? 'Unknown Artist',
+  title: track.album ?? 'Unknown Album',
+  genreTitle: track.genre ?? 'Unknown Genre',
+});
+
 const rotateLeft = items => [...items.slice(1), ...items.slice(0, 1)];
 
 /** Moves each entry to its neighbor's ID, so that an old ID names another object. */
@@ -79,13 +85,9 @@ export function createContentTree() {
   const [artists, albums, genres, directories] = views;
   let tracks = [];
 
-  function addTrack(tags) {
-    const track = completeTrack(tags);
-    track.mediaId = FIRST_MEDIA_ID + tracks.length;
-    tracks.push(track);
-
-    const artist = track.albumArtist ?? track.artist ?? 'Unknown Artist';
-    const title = track.album ?? 'Unknown Album';
+  /** Returns the album containers of `track` under Artist, Album and Genre. */
+  function getOrAddAlbums(track) {
+    const { artist, title, genreTitle } = getGrouping(track);
     const { genre, year, artUrl } = track;
     const album = {
       title,
@@ -95,20 +97,40 @@ export function createContentTree() {
       year,
       artUrl,
     };
-    const albumParents = [
+    return [
       getOrAddNamed(artists, artist, CLASSES.artist),
       albums,
-      getOrAddNamed(genres, genre ?? 'Unknown Genre', CLASSES.genre),
-    ];
-    for (const parent of albumParents) {
-      getOrAddContainer(parent, `${artist}\n${title}`, album).entries.push(
-        track,
-      );
-    }
+      getOrAddNamed(genres, genreTitle, CLASSES.genre),
+    ].map(parent => getOrAddContainer(parent, `${artist}\n${title}`, album));
+  }
+
+  function addTrack(tags) {
+    const track = completeTrack(tags);
+    track.mediaId = FIRST_MEDIA_ID + tracks.length;
+    tracks.push(track);
+    getOrAddAlbums(track).forEach(album => album.entries.push(track));
+
+    const { artist, title } = getGrouping(track);
     track.parent = (track.directory?.split('/') ?? [artist, title])
       .filter(Boolean)
       .reduce((parent, name) => getOrAddNamed(parent, name), directories);
     track.index = track.parent.entries.push(track) - 1;
+  }
+
+  /** Changes tags and moves `track` between albums. Its Folder ID and URI stay. */
+  function retagTrack(track, tags) {
+    const previousAlbums = getOrAddAlbums(track);
+    Object.assign(track, tags);
+    getOrAddAlbums(track).forEach((album, viewIndex) => {
+      Object.assign(album, { genre: track.genre, year: track.year });
+      const { entries } = previousAlbums[viewIndex];
+      if (album !== previousAlbums[viewIndex]) {
+        entries[entries.indexOf(track)] = null;
+        album.entries.push(track);
+        // This also removes the containers that became empty.
+        removeEntries(views[viewIndex], new Set());
+      }
+    });
   }
 
   /** Returns `{id, parent, entry}`, where `entry` is a container or a track, or null. */
@@ -139,6 +161,7 @@ export function createContentTree() {
   return {
     root,
     addTrack,
+    retagTrack,
     findObject,
     getTracks: () => tracks.filter(Boolean),
     findTrack: mediaId => tracks[mediaId - FIRST_MEDIA_ID] ?? null,

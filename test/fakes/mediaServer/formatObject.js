@@ -74,7 +74,9 @@ export function formatObject(object, context) {
       : context.getChildCount(entry);
     return formatParent('container', sharedElements, {
       ...identity,
-      restricted: 1,
+      // As in Rygel, only the root and its views stay restricted on a writable server.
+      restricted:
+        options.updateObject === 'works' && entry.parent?.parent ? 0 : 1,
       searchable: select('@searchable', 1),
       childCount: select('@childCount', childCount),
     });
