@@ -119,3 +119,28 @@ test('going back restores the scroll position', async () => {
 
   expect(await archive.getTileOffset(lastTitle)).toBe(offset);
 });
+
+test('a row deep in 100,000 tracks appears where the list is scrolled to', async () => {
+  const preview = await openPreview();
+  await preview.startWithDevice('Living room', ({ demoNetwork }) => {
+    const tracks = Array.from({ length: 100000 }, (_, index) => ({
+      title: `Take ${100000 + index}`,
+      directory: 'Everything',
+    }));
+    demoNetwork.devices.studyServer.addTracks(tracks);
+  });
+  await preview.tap('Network server', /^Study server/);
+  await preview.page.getByRole('tab', { name: 'Folder' }).click();
+  await preview.tap(/^Everything/);
+  await preview.getText('100,000 tracks').waitFor();
+  const list = preview.page.getByTestId('container-list').last();
+  const firstRowBox = await preview.getButton(/^Take 100000/).boundingBox();
+
+  await list.evaluate((element, offset) => {
+    element.scrollTop = offset;
+  }, 87654 * firstRowBox.height);
+
+  expect(await preview.getButton(/^Take 187654/).boundingBox()).toEqual(
+    firstRowBox,
+  );
+});

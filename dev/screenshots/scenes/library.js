@@ -182,6 +182,18 @@ export const scenes = [
     },
   },
   {
+    name: 'browse-size-limit',
+    async run(preview) {
+      await preview.startWithDevice('Living room', ({ demoNetwork }) =>
+        demoNetwork.devices.archiveServer.setOptions({
+          getTotalMatches: count => (count > 1000 ? 214000 : count),
+        }),
+      );
+      await preview.tap('Network server', /^Archive server/);
+      await preview.getText('Showing the first').waitFor();
+    },
+  },
+  {
     name: 'browse-moved',
     async run(preview) {
       await openAlbum(preview);

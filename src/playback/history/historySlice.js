@@ -1,4 +1,5 @@
 import { createAction } from '@reduxjs/toolkit';
+import { isTagEditTarget } from '../../library/isTagEditTarget';
 import { trackTagsUpdated } from '../../library/libraryActions';
 import {
   matchesSavedTrack,
@@ -57,8 +58,7 @@ export function historyReducer(entries = [], { type, payload }) {
     case trackTagsUpdated.type:
       return updateTracks(
         entries,
-        ({ serverId, objectId }) =>
-          serverId === payload.serverId && objectId === payload.objectId,
+        track => isTagEditTarget(track, payload),
         track => ({ ...track, ...payload.tags }),
       );
     default:

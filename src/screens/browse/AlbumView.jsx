@@ -150,10 +150,12 @@ export function AlbumView({
             details={describeAlbum(album, trackCount)}
             badge={<FormatBadge audioFormat={album.audioFormat} />}
           >
-            <PlayButtons
-              container={container}
-              onShowActions={() => onShowActions(album)}
-            />
+            {(firstPage || !snapshot.error) && (
+              <PlayButtons
+                container={container}
+                onShowActions={() => onShowActions(album)}
+              />
+            )}
           </DetailHeader>
           {firstPage && snapshot.error && (
             <ListingErrorBanner {...errorProps} />

@@ -168,5 +168,5 @@ export function DirectoryView({ content, selection, onPress, onShowActions }) {
 const styles = StyleSheet.create({
   frame: { flex: 1 },
   growing: { flexGrow: 1 },
-  banner: { marginTop: 12 },
+  banner: { marginTop: 12, marginBottom: 8 },
 });

@@ -124,6 +124,7 @@ test('an open album never shows the tracks of another after a rebuild', async ()
   await advanceTime(10000);
 
   expect(screen.getByText('This has moved')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Play all' })).toBeNull();
 });
 
 test('going back sends no Browse request', async () => {
@@ -153,6 +154,36 @@ test('the search field filters on a server without Search', async () => {
   expect(screen.getByText('Summit')).toBeOnTheScreen();
   expect(screen.queryByText('Coast')).toBeNull();
 });
+
+test('a row of a folder leads with the movement of a long title', async () => {
+  const title =
+    'Symphony No. 9 in E minor, Op. 95 “From the New World”: II. Largo';
+  await openServer({ tracks: [{ title, directory: 'Concerts' }] });
+  fireEvent.press(screen.getByRole('tab', { name: 'Folder' }));
+
+  await tap(/^Concerts/);
+
+  expect(screen.getByText('II. Largo')).toBeOnTheScreen();
+});
+
+test.each([
+  [200000, 0],
+  [200001, 1],
+])(
+  'a container of %i objects has %i notices of the limit',
+  async (totalCount, noticeCount) => {
+    await openServer({
+      generatedLibrary: { trackCount: 60, tracksPerAlbum: 1 },
+      getTotalMatches: count => (count > 50 ? totalCount : count),
+    });
+
+    await findText(/^200,00\d albums$/);
+
+    expect(screen.queryAllByText('Showing the first 200,000')).toHaveLength(
+      noticeCount,
+    );
+  },
+);
 
 describe('multi-selection', () => {
   async function selectFloodAndTide() {

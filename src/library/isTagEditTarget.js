@@ -1,0 +1,14 @@
+import { getFileKey } from './traversal/traversalRules';
+
+/**
+ * Returns whether `edit`, the payload of trackTagsUpdated, applies to `track`.
+ * A server lists one file under another object ID in each of its views.
+ */
+export function isTagEditTarget(track, { serverId, objectId, previousTrack }) {
+  return (
+    track.serverId === serverId &&
+    (previousTrack
+      ? getFileKey(track) === getFileKey(previousTrack)
+      : track.objectId === objectId)
+  );
+}
