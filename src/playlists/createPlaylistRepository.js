@@ -47,7 +47,7 @@ export function createPlaylistRepository(platformDatabase) {
   return {
     listPlaylists: bindQuery(queries.listPlaylists),
     listEntries: bindQuery(queries.listEntries),
-    listEntriesByObjectId: bindQuery(queries.listEntriesByObjectId),
+    listTracksByTitle: bindQuery(queries.listTracksByTitle),
     countDuplicates: bindQuery(queries.countDuplicates),
     createPlaylists: bindWrite(writes.createPlaylists),
     renamePlaylist: bindWrite(writes.renamePlaylist),

@@ -1,6 +1,5 @@
 import { formatCount } from '../lib/formatting';
-import { connectServerLookup } from '../library/resolution/createServerLookup';
-import { hasSameSizeAndDuration } from '../library/resolution/recordingIdentity';
+import { isTagEditTarget } from '../library/isTagEditTarget';
 import { trackRelinked } from '../library/resolution/resolutionActions';
 import {
   findSavedTrack,
@@ -29,29 +28,18 @@ export function saveSnapshotUpdates(updates) {
   };
 }
 
-/**
- * Copies edited `tags` to the entries of that object. An entry saved before a
- * rebuild can hold the same ID for another recording, so the file must match.
- */
-export function applyTagEdit({ serverId, objectId, tags }) {
-  return async (dispatch, getState, services) => {
+/** Copies the tags of `edit`, a trackTagsUpdated payload, to that file's entries. */
+export function applyTagEdit(edit) {
+  return async (dispatch, getState, { playlistRepository }) => {
     try {
-      const entries = await services.playlistRepository.listEntriesByObjectId({
-        objectIds: [objectId],
+      const savedTracks = await playlistRepository.listTracksByTitle({
+        titles: [edit.previousTrack.title],
       });
-      const savedTracks = entries
-        .map(({ track }) => track)
-        .filter(track => track.serverId === serverId);
-      if (savedTracks.length === 0) {
-        return;
-      }
-      const lookup = await connectServerLookup(serverId, services);
-      const current = await lookup?.getTrack(objectId);
       const updates = savedTracks
-        .filter(saved => current && hasSameSizeAndDuration(saved, current))
+        .filter(saved => isTagEditTarget(saved, edit))
         .map(saved => ({
           previousTrack: saved,
-          track: { ...saved, ...tags },
+          track: { ...saved, ...edit.tags },
           resolutionStatus: 'resolved',
         }));
       await dispatch(saveSnapshotUpdates(updates));

@@ -78,22 +78,31 @@ test('an offline server marks nothing', async () => {
 });
 
 describe('a tag edit', () => {
-  const tags = { title: 'Renamed' };
+  const createEdit = previousTrack =>
+    trackTagsUpdated({
+      serverId: previousTrack.serverId,
+      objectId: previousTrack.objectId,
+      tags: { title: 'Renamed' },
+      previousTrack,
+    });
 
-  test('reaches the entry of that track', async () => {
-    const { server, saved, dispatch, readEntry } = await setUp();
-    server.updateTracks(isEbb, tags);
+  test('reaches an entry that was saved from another view', async () => {
+    const { browseTracks, dispatch, readEntry } = await setUp();
+    const [edited] = await browseTracks([
+      'Folder',
+      'Test Artist',
+      'Test Album',
+    ]);
 
-    await dispatch(trackTagsUpdated({ ...saved, tags }));
+    await dispatch(createEdit(edited));
 
     expect((await readEntry()).track.title).toBe('Renamed');
   });
 
-  test('leaves an entry alone whose ID now belongs to another track', async () => {
-    const { server, saved, dispatch, readEntry } = await setUp();
-    server.rebuildDatabase();
+  test('leaves an entry alone whose ID now belongs to another file', async () => {
+    const { saved, dispatch, readEntry } = await setUp();
 
-    await dispatch(trackTagsUpdated({ ...saved, tags }));
+    await dispatch(createEdit({ ...saved, sizeBytes: saved.sizeBytes + 1 }));
 
     expect((await readEntry()).track.title).toBe('Ebb');
   });

@@ -61,6 +61,13 @@ export async function listEntriesByObjectId(database, { objectIds }) {
   }));
 }
 
+/** Lists the snapshots with one of `titles`, in `playlistId` or everywhere. */
+export async function listTracksByTitle(database, { titles, playlistId }) {
+  const conditions = playlistId ? [Q.where('playlist_id', playlistId)] : [];
+  const rows = await listRowsByValue(database, 'title', titles, ...conditions);
+  return rows.map(row => convertRowToEntry(row).track);
+}
+
 // Without the object ID, which differs between the views of one server.
 const getRecordingKey = track =>
   JSON.stringify([
@@ -74,15 +81,9 @@ const getRecordingKey = track =>
 
 /** Counts the `tracks` that the playlist already holds. */
 export async function countDuplicates(database, { playlistId, tracks }) {
-  const rows = await listRowsByValue(
-    database,
-    'title',
-    tracks.map(track => track.title),
-    Q.where('playlist_id', playlistId),
-  );
-  const savedKeys = new Set(
-    rows.map(row => getRecordingKey(convertRowToEntry(row).track)),
-  );
+  const titles = tracks.map(track => track.title);
+  const savedTracks = await listTracksByTitle(database, { titles, playlistId });
+  const savedKeys = new Set(savedTracks.map(getRecordingKey));
   return tracks.filter(track => savedKeys.has(getRecordingKey(track))).length;
 }
 
