@@ -23,6 +23,7 @@ import {
 } from '../playback/containers/containerThunks';
 import { playTracks } from '../playback/queueThunks';
 import { canSaveInPlaylist } from '../playlists/playlistRules';
+import { EditTagsRow } from './EditTagsRow';
 import { AddToPlaylistSheet } from './playlists/AddToPlaylistSheet';
 
 function ObjectHeader({ object }) {
@@ -87,6 +88,7 @@ function ActionRows({ object, onClose, onSelect, onAddToPlaylist }) {
           ),
         )}
       />
+      <EditTagsRow object={object} onClose={onClose} />
       {onSelect && (
         <SheetRow
           icon={CircleCheck}

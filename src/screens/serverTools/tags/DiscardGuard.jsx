@@ -1,0 +1,28 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { ConfirmDialog } from '../../../components/sheets/ConfirmDialog';
+
+/** Asks before the screen closes, by any button or gesture, while `isActive`. */
+export function DiscardGuard({ isActive }) {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState(null);
+  usePreventRemove(isActive, ({ data }) => setBlockedAction(data.action));
+
+  function discardChanges() {
+    setBlockedAction(null);
+    navigation.dispatch(blockedAction);
+  }
+
+  return (
+    <ConfirmDialog
+      isVisible={blockedAction !== null}
+      title="Discard your changes?"
+      message="Some of what you typed isn’t saved to the server."
+      cancelLabel="Keep editing"
+      confirmLabel="Discard"
+      isDestructive
+      onConfirm={discardChanges}
+      onCancel={() => setBlockedAction(null)}
+    />
+  );
+}
