@@ -1,12 +1,6 @@
 import { joinDetails } from '../../lib/formatting';
+import { parseWorkTitle } from '../../lib/workTitles';
 import { getSharedArtist } from '../../playback/history/historyEntries';
-
-const WORK_PATTERNS = [/^(.+?)(?::| [-–—]) ([IVX]+\. .+)$/, /^(.{8,}?): (.+)$/];
-
-function splitWork(title) {
-  const match = WORK_PATTERNS.map(pattern => pattern.exec(title)).find(Boolean);
-  return match && { work: match[1], movement: match[2] };
-}
 
 /** Returns the value that every track has in `field`, or null. */
 function getSharedValue(tracks, field) {
@@ -47,7 +41,7 @@ export function summarizeAlbum(container, tracks) {
 export function buildAlbumRows(album, tracks) {
   const discNumbers = tracks.map(track => track.discNumber ?? 1);
   const hasSeveralDiscs = new Set(discNumbers).size > 1;
-  const parts = tracks.map(track => splitWork(track.title));
+  const parts = tracks.map(track => parseWorkTitle(track.title));
   const getWork = index => parts[index]?.work;
 
   return tracks.flatMap((track, index) => {
@@ -68,7 +62,7 @@ export function buildAlbumRows(album, tracks) {
       track,
       index,
       number: track.trackNumber ?? index + 1,
-      title: isMovement ? parts[index].movement : track.title,
+      title: isMovement ? parts[index].part : track.title,
       subtitle: joinDetails(
         !isMovement && composer,
         track.artist !== album.artist && track.artist,

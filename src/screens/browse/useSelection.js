@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useBackHandler } from '../../hooks/useBackHandler';
+import { useIsRouteFocused } from '../../hooks/useIsOnScreen';
 import { useLatestCallback } from '../../hooks/useLatestCallback';
 
 /** Multi-selection among the children of `container`, kept in list order. */
@@ -7,7 +8,8 @@ export function useSelection(container) {
   // Maps an object's ID to `{object, index}`; null outside multi-selection.
   const [entries, setEntries] = useState(null);
   const cancel = useLatestCallback(() => setEntries(null));
-  useBackHandler(entries !== null, cancel);
+  const isFocused = useIsRouteFocused();
+  useBackHandler(isFocused && entries !== null, cancel);
   useEffect(() => cancel, [cancel, container]);
 
   function toggle(object, index) {
