@@ -120,7 +120,8 @@ export async function createSimulation(renderer, seed) {
     const endMs = Date.now() + durationMs;
     let audibleAtMs = Date.now();
     const isPlaying = () =>
-      simulation.getAudibleTrack() &&
+      simulation.getAudibleTrack()?.title ===
+        simulation.app.getCurrentTitle() &&
       simulation.app.getStatus() === 'playing' &&
       !simulation.app.select(selectIsQueueSuspended);
     while (Date.now() < endMs || !isPlaying()) {

@@ -25,6 +25,7 @@ import { STALL_TIMEOUT_MS, hasStartTimedOut } from './timeouts';
  *   moved to, last played ('ended') or stopped in ('interrupted').
  * @property {number} [overdueSec] How long the device has been silent.
  * @property {boolean} [isStillPlaying] The device has not stopped by itself.
+ * @property {boolean} [isOutdated] It plays an item that an edit withdrew.
  * @property {boolean} [hasMissedUpcoming] It stopped instead of advancing.
  */
 
@@ -35,7 +36,7 @@ const RESTART_DETECTION_WINDOW_MS = 11000;
 const MIN_RESTART_JUMP_SEC = 3;
 
 /** The verdict for a track that is over although the device has not stopped. */
-export const FORCED_END = {
+const FORCED_END = {
   type: 'ended',
   item: null,
   overdueSec: 0,

@@ -15,6 +15,7 @@ const STOP_DEBOUNCE_MS = 600;
 const PROMPT_OBSERVATION_SEC = 3;
 const MAX_FAILED_START_SEC = 2.5;
 const POSITION_TOLERANCE_SEC = 3;
+const CLOCK_TOLERANCE_SEC = 1.5;
 
 const createEndedVerdict = (item, overdueSec) => ({
   type: 'ended',
@@ -90,7 +91,10 @@ function classifyStopAfterEnd(session, observation, queuedItems, overshootSec) {
   }
   return {
     ...createEndedVerdict(null, overshootSec),
-    hasMissedUpcoming: isPrompt && !session.wasUnreachable,
+    hasMissedUpcoming:
+      isPrompt &&
+      overshootSec > -CLOCK_TOLERANCE_SEC &&
+      !session.wasUnreachable,
   };
 }
 

@@ -1,53 +1,39 @@
 import { selectCanContinuePlayback } from '../../devices/deviceSelectors';
 import { mergeDeviceChanges } from '../deviceQueue/mergeDeviceChanges';
-import { findEntry } from '../queue/queueModel';
 import { entrySelected } from '../queue/queueSlice';
 import {
-  adoptItem,
   confirmTrack,
   finishTrack,
-  followDevice,
+  replaceOutdatedTrack,
 } from './advanceQueue';
 import { isDeviceStillOurs } from './claimDevice';
 import { classifyObservation } from './classifyObservation';
 import { raceWithSignal } from './createTaskQueue';
+import { followAdvance, followSelfAdvance } from './followDevice';
+import { reportFailedTrack, reportInterruption } from './playbackMessages';
 import {
-  reportFailedTrack,
-  reportInterruption,
-  reportMissedAdvance,
-} from './playbackMessages';
+  handleIdleObservation,
+  showExternalPlayback,
+} from './handleIdleObservation';
 import { probeTrack } from './probeTrack';
 import {
   cueAt,
   getPlayerEntry,
-  getQueue,
   getQueuePositionSec,
   listQueuedItems,
 } from './runtime';
-import {
-  applyObservation,
-  hasPlausibleDuration,
-  includesUri,
-  matchesItem,
-} from './session';
-import { handleTrackFailure, startPlayback } from './startPlayback';
-import { MAX_OVERDUE_SEC } from './timeouts';
+import { applyObservation, hasPlausibleDuration, includesUri } from './session';
+import { handleTrackFailure } from './startPlayback';
+import { isObservedLate } from './timeouts';
 import { sendPendingCommands } from './transportCommands';
-
-// A device may acknowledge Stop before it has stopped.
-const STOP_SETTLE_MS = 1500;
 
 const getLastPositionSec = player =>
   getQueuePositionSec(player, player.runtime.session.measuredAtMs);
 
-function showExternalPlayback(player, observation) {
-  const isStopped = ['stopped', 'error'].includes(observation.status);
-  player.runtime.external = isStopped ? null : observation;
-  if (!isStopped) {
-    player.runtime.isSuspended = getPlayerEntry(player) !== null;
-    player.runtime.hasError = false;
-    player.runtime.deferredStartUntilMs = null;
-  }
+function suspendQueue(player, observation) {
+  cueAt(player, getLastPositionSec(player));
+  player.runtime.isSuspended = true;
+  showExternalPlayback(player, observation);
 }
 
 function interruptSession(player, item) {
@@ -59,35 +45,6 @@ function interruptSession(player, item) {
   cueAt(player, positionSec);
   if (!wasPaused) {
     reportInterruption(player);
-  }
-}
-
-async function handleIdleObservation(player, observation, signal) {
-  const { runtime } = player;
-  const isStopped = observation.status === 'stopped';
-  if (!isStopped && observation.atMs - runtime.commandedAtMs < STOP_SETTLE_MS) {
-    return;
-  }
-  const item = runtime.mirror.find(candidate =>
-    matchesItem(candidate, observation),
-  );
-  const canAdoptItem =
-    !isStopped &&
-    item &&
-    runtime.deferredStartUntilMs === null &&
-    findEntry(getQueue(player), item.entryId);
-  const isOursOrSilent =
-    isStopped || item || observation.uri === runtime.lastUri;
-  if (canAdoptItem) {
-    adoptItem(player, item, observation);
-  } else if (runtime.deferredStartUntilMs === null || !isOursOrSilent) {
-    showExternalPlayback(player, observation);
-  } else if (observation.atMs > runtime.deferredStartUntilMs) {
-    runtime.deferredStartUntilMs = null;
-    reportMissedAdvance(player);
-  } else {
-    const positionSec = getQueuePositionSec(player, observation.atMs);
-    await startPlayback(player, { positionSec, isAutomatic: true }, signal);
   }
 }
 
@@ -130,13 +87,11 @@ function waitForNextObservation({ runtime }, { atMs }) {
 
 async function handleFailure(player, observation, signal) {
   const { session } = player.runtime;
-  const isOverdue =
-    session.isRestored ||
-    observation.atMs - session.observedAtMs > MAX_OVERDUE_SEC * 1000;
+
   const positionSec =
     session.pendingSeekSec ??
     (session.isConfirmed ? getLastPositionSec(player) : 0);
-  if (isOverdue || session.isPausePending) {
+  if (isObservedLate(session, observation.atMs) || session.isPausePending) {
     cueAt(player, positionSec);
     reportInterruption(player);
   } else {
@@ -179,7 +134,6 @@ function closeUnconfirmedTrack(player, verdict, observation) {
 }
 
 async function applyVerdict(player, verdict, observation, signal) {
-  const { runtime } = player;
   if (['ended', 'advanced'].includes(verdict.type)) {
     closeUnconfirmedTrack(player, verdict, observation);
   }
@@ -191,17 +145,24 @@ async function applyVerdict(player, verdict, observation, signal) {
     case 'unconfirmed':
       return handleUnconfirmedTrack(player, observation, signal);
     case 'advanced':
-      return followDevice(player, verdict.item, observation, signal);
+      return (
+        followAdvance(player, verdict.item, observation) ||
+        replaceOutdatedTrack(player, verdict.item, observation, signal)
+      );
     case 'ended':
-      return finishTrack(player, verdict, observation, signal);
+      return (
+        followSelfAdvance(player, observation) ||
+        finishTrack(player, verdict, observation, signal)
+      );
     case 'interrupted':
       return interruptSession(player, verdict.item);
     case 'failed':
       return handleFailure(player, observation, signal);
     default:
-      cueAt(player, getLastPositionSec(player));
-      runtime.isSuspended = true;
-      return showExternalPlayback(player, observation);
+      return (
+        followSelfAdvance(player, observation) ||
+        suspendQueue(player, observation)
+      );
   }
 }
 
@@ -222,6 +183,9 @@ export async function handleObservation(player, observation, signal) {
   const { runtime } = player;
   if (observation.deviceEntryIds) {
     await mergeDeviceChanges(player, observation, signal);
+  }
+  if (signal.aborted) {
+    return;
   }
   if (
     runtime.session &&

@@ -203,7 +203,7 @@ export async function startPlayback(player, options, signal) {
 /** Continues after the session's track has failed to start or has stalled. */
 export async function handleTrackFailure(player, failedPositionSec, signal) {
   const positionSec = await recoverFromFailure(player, failedPositionSec);
-  if (positionSec !== null) {
+  if (positionSec !== null && !signal.aborted) {
     await startPlayback(player, { positionSec, isAutomatic: true }, signal);
   }
 }

@@ -16,3 +16,10 @@ export function hasStartTimedOut(session, nowMs) {
     : STALL_TIMEOUT_MS;
   return nowMs - session.startedAtMs > timeoutMs;
 }
+
+/** True for the first reading after a restart or a long time out of touch. */
+export function isObservedLate(session, nowMs) {
+  return (
+    session.isRestored || nowMs - session.observedAtMs > MAX_OVERDUE_SEC * 1000
+  );
+}

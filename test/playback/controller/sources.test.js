@@ -1,4 +1,7 @@
-import { selectNowPlayingTrack } from '../../../src/playback/playbackSelectors';
+import {
+  selectIsQueueSuspended,
+  selectNowPlayingTrack,
+} from '../../../src/playback/playbackSelectors';
 import { skipToNext } from '../../../src/playback/playbackThunks';
 import { createFakeYamahaDevice } from '../../fakes/fakeYamahaDevice';
 import { createAlbumTracks } from '../../fakes/mediaServer/tracks';
@@ -6,6 +9,7 @@ import {
   advanceSeconds,
   installFakeTimers,
   listAudibleTracks,
+  restartApp,
   setUpPlayback,
   settle,
 } from '../support/playbackSetup';
@@ -85,6 +89,42 @@ test('plays disc tracks in the order of the queue', async () => {
   await advanceSeconds(200);
 
   expect(listCompletedTitles(renderer)).toEqual(['C3', 'C1', 'C3']);
+});
+
+test('follows the Next button of the disc player', async () => {
+  const { app, renderer, cdTracks } = await setUpCdAmplifier();
+  await app.play(cdTracks);
+  await advanceSeconds(10);
+
+  await settle(
+    app.services.deviceRegistry.getControls(renderer.udn).cd.output.skipNext(),
+  );
+  await advanceSeconds(6);
+
+  expect(app.getCurrentTitle()).toBe('Track 2');
+  expect(app.select(selectIsQueueSuspended)).toBe(false);
+});
+
+test('a restart finds the disc track that has been reached meanwhile', async () => {
+  const { app, renderer, cdTracks } = await setUpCdAmplifier();
+  await app.play(cdTracks);
+
+  const restartedApp = await restartApp(app, 130);
+
+  expect(restartedApp.getCurrentTitle()).toBe('Track 3');
+  expect(listAudibleTracks(renderer)).toEqual(['C1', 'C2', 'C3*']);
+});
+
+test('a restart leaves a disc playing that has run past the queue', async () => {
+  const { app, renderer, tracks, cdTracks } = await setUpCdAmplifier();
+  await app.play([cdTracks[0], tracks[0]]);
+
+  const restartedApp = await restartApp(app, 70);
+  await advanceSeconds(10);
+
+  expect(listAudibleTracks(renderer)).toEqual(['C1', 'C2*']);
+  expect(restartedApp.getCurrentTitle()).toBe('A');
+  expect(restartedApp.select(selectIsQueueSuspended)).toBe(true);
 });
 
 test('skips a disc track of another device', async () => {

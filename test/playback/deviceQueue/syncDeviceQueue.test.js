@@ -8,6 +8,7 @@ import {
   cycleRepeat,
   moveQueueEntry,
   playTracksNext,
+  removeQueueEntry,
   toggleShuffle,
 } from '../../../src/playback/queueThunks';
 import { createFakeOpenHomeRenderer } from '../../fakes/fakeOpenHomeRenderer';
@@ -190,6 +191,18 @@ test('an entry added during an outage plays after the device returns', async () 
   await advanceSeconds(200);
 
   expect(listAudibleTracks(renderer)).toEqual(['A', 'B', 'C', 'F', 'D']);
+});
+
+test('removing the entry that plays during an outage repeats no earlier one', async () => {
+  const { app, renderer } = await setUpPlayingQueue(4);
+  renderer.setBehavior('offline');
+  await advanceSeconds(130);
+  await app.run(removeQueueEntry(app.getEntryId('C')));
+
+  renderer.setBehavior('normal');
+  await advanceSeconds(100);
+
+  expect(listAudibleTracks(renderer)).toEqual(['A', 'B', 'C*', 'D']);
 });
 
 test('a file that the device passes over is reported', async () => {
