@@ -6,16 +6,38 @@ const BLOCK_BYTES = 16 * 1024;
 export const MAX_READ_BYTES = 24 * 1024 * 1024;
 
 /**
+ * Returns a view of `blob` that throws with code 'readLimitExceeded' once its
+ * slices total more than `maxBytes`.
+ */
+export function limitBlobReads(blob, maxBytes) {
+  let requestedBytes = 0;
+
+  function slice(start, end) {
+    requestedBytes += end - start;
+    if (requestedBytes > maxBytes) {
+      const message = `Reads exceeded maxBytes=${maxBytes}`;
+      throw Object.assign(new Error(message), { code: 'readLimitExceeded' });
+    }
+    return blob.slice(start, end);
+  }
+
+  return { ...blob, slice };
+}
+
+/**
  * Presents `file` as the part of Blob that music-metadata uses. Parsers make
  * many small reads, so whole blocks are read from `files` and cached.
  * `hasReadFailed()` tells an I/O error from damaged content.
  */
 export function createFileBlob(files, { path, sizeBytes }, mimeType) {
   const blocks = new Map();
-  let requestedBytes = 0;
   let hasReadFailed = false;
 
   async function loadBlocks(firstIndex, lastIndex) {
+    // Small reads that are far apart each retain a whole block.
+    if (blocks.size * BLOCK_BYTES >= MAX_READ_BYTES) {
+      throw new Error(`${path} exceeded MAX_READ_BYTES=${MAX_READ_BYTES}`);
+    }
     let bytes;
     try {
       const base64 = await files.readBase64(path, {
@@ -34,10 +56,6 @@ export function createFileBlob(files, { path, sizeBytes }, mimeType) {
   }
 
   async function readRange(start, end) {
-    requestedBytes += end - start;
-    if (requestedBytes > MAX_READ_BYTES) {
-      throw new Error(`${path} exceeded MAX_READ_BYTES=${MAX_READ_BYTES}`);
-    }
     const result = new Uint8Array(end - start);
     const lastIndex = Math.floor((end - 1) / BLOCK_BYTES);
     let position = start;
@@ -56,10 +74,11 @@ export function createFileBlob(files, { path, sizeBytes }, mimeType) {
     return result.buffer;
   }
 
-  return {
+  const blob = {
     size: sizeBytes,
     type: mimeType,
     slice: (start, end) => ({ arrayBuffer: () => readRange(start, end) }),
     hasReadFailed: () => hasReadFailed,
   };
+  return limitBlobReads(blob, MAX_READ_BYTES);
 }

@@ -1,4 +1,5 @@
 import { getArtist, parseBlob, selectCover } from 'music-metadata';
+import { limitBlobReads } from './createFileBlob';
 
 export const VARIOUS_ARTISTS = 'Various artists';
 
@@ -10,12 +11,13 @@ const COMMON_OPTIONS = {
   id3v23Separator: '',
 };
 
-const TAG_OPTIONS = {
-  ...COMMON_OPTIONS,
-  skipCovers: true,
+const TAG_OPTIONS = { ...COMMON_OPTIONS, skipCovers: true };
+const DURATION_OPTIONS = {
+  ...TAG_OPTIONS,
   duration: true,
   estimateDuration: true,
 };
+const MAX_DURATION_READ_BYTES = 8 * 1024 * 1024;
 
 // Codecs that a file extension does not imply.
 const FORMATS_BY_CODEC = { ALAC: 'ALAC', FLAC: 'FLAC', Opus: 'Opus' };
@@ -29,11 +31,27 @@ function cleanNumber(value) {
 }
 
 /**
+ * A file whose header has no duration, such as raw AAC, is read to its end. If
+ * that exceeds MAX_DURATION_READ_BYTES, it is parsed again for the tags alone.
+ */
+async function parseTags(blob) {
+  try {
+    const limitedBlob = limitBlobReads(blob, MAX_DURATION_READ_BYTES);
+    return await parseBlob(limitedBlob, DURATION_OPTIONS);
+  } catch (error) {
+    if (error.code !== 'readLimitExceeded') {
+      throw error;
+    }
+    return parseBlob(blob, TAG_OPTIONS);
+  }
+}
+
+/**
  * Reads the Track properties that `blob` declares. Absent ones are null.
  * Rejects if the content cannot be parsed.
  */
 export async function readTags(blob) {
-  const { common, format } = await parseBlob(blob, TAG_OPTIONS);
+  const { common, format } = await parseTags(blob);
   return {
     title: cleanText(common.title),
     artist: cleanText(getArtist(common)),

@@ -3,6 +3,11 @@ import path from 'node:path';
 import fc from 'fast-check';
 import { MAX_READ_BYTES } from '../../../src/library/phone/createFileBlob';
 import { buildFlacFile } from '../../fakes/buildFlacFile';
+import {
+  buildAacFile,
+  buildRiffChunk,
+  buildWavFile,
+} from './support/buildId3Files';
 import { buildDsfFile } from './support/buildDsfFile';
 import { setUpPhoneLibrary } from './support/setUpPhoneLibrary';
 
@@ -15,6 +20,10 @@ const FILES = {
       .readdirSync(FIXTURE_DIRECTORY)
       .filter(name => name.startsWith('tagged'))
       .map(name => [name, readFixture(name)]),
+  ),
+  'tagged-id3.wav': buildWavFile(
+    readFixture('tagged.wav'),
+    readFixture('tagged.mp3'),
   ),
   'tagged.dsf': buildDsfFile(readFixture('tagged.mp3')),
 };
@@ -55,6 +64,8 @@ test.each([
   'tagged.flac',
   'tagged.mp3',
   'tagged-alac.m4a',
+  'tagged-aac.m4a',
+  'tagged-id3.wav',
   'tagged.aiff',
   'tagged.ogg',
   'tagged.opus',
@@ -69,6 +80,22 @@ test('reads only the start of a large FLAC file', async () => {
   const contents = Buffer.concat([FILES['tagged.flac'], Buffer.alloc(30e6)]);
   const { readByteCount } = await indexFile('large.flac', contents);
   expect(readByteCount).toBeLessThan(100e3);
+});
+
+test('keeps the tags of an AAC file that is too long to measure', async () => {
+  const contents = buildAacFile(FILES['tagged.mp3'], MAX_READ_BYTES * 1.5);
+  const { track } = await indexFile('long.aac', contents);
+  expect(track).toMatchObject({ title: 'Jóga', durationSec: null });
+});
+
+test('stops caching widely spaced reads at MAX_READ_BYTES', async () => {
+  const chunk = buildRiffChunk('JUNK', Buffer.alloc(16000));
+  const body = Buffer.concat([Buffer.from('WAVE'), ...Array(4000).fill(chunk)]);
+  const { readByteCount } = await indexFile(
+    'junk.wav',
+    buildRiffChunk('RIFF', body),
+  );
+  expect(readByteCount).toBeLessThan(MAX_READ_BYTES * 1.1);
 });
 
 test('stops searching a damaged file at MAX_READ_BYTES', async () => {

@@ -1,3 +1,5 @@
+import { extractId3Tag } from './buildId3Files';
+
 const DSD64_RATE_HZ = 2822400;
 const BLOCK_BYTES = 4096;
 
@@ -19,10 +21,7 @@ function buildChunk(id, body) {
 
 /** Builds a one-second mono DSD64 file that ends with the ID3v2 tag of `mp3`. */
 export function buildDsfFile(mp3) {
-  const tagBodyLength = [...mp3.subarray(6, 10)].reduce(
-    (length, byte) => length * 128 + byte,
-  );
-  const tag = mp3.subarray(0, 10 + tagBodyLength);
+  const tag = extractId3Tag(mp3);
   const format = buildChunk(
     'fmt ',
     encodeFields(
