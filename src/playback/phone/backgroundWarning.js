@@ -27,13 +27,14 @@ function handleTrackStart(action, { dispatch, getState }) {
     dispatch(startWarningShown());
     dispatch(
       showMessage({
-        text: `Keep Faceplate open while ${name} plays music from this phone.`,
+        text: `Keep Faceplate open and the screen on while ${name} plays music from this phone.`,
       }),
     );
   }
 }
 
-// The warning appears in the app switcher on leaving, and again on return.
+// A toast waits while the app is in the background, so the user reads this one
+// on return. `showMessage` drops the second copy.
 function handleAppStateChange(action, { dispatch, getState }) {
   const state = getState();
   if (

@@ -31,7 +31,7 @@ export function PhonePlaybackBanner({ style }) {
       <Banner
         icon={Smartphone}
         title="Keep Faceplate open"
-        message="The music may stop if you leave."
+        message="The music may stop if you leave or the screen locks."
         action={{
           label: 'OK',
           onPress: () => dispatch(phoneWarningDismissed()),

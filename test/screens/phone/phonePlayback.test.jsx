@@ -97,14 +97,18 @@ describe('on a renderer', () => {
   test('starting playback says to keep the app open', async () => {
     await playAlbumOn('Living room');
     expect(
-      await findText(/^Keep Faceplate open while Living room plays/),
+      await findText(
+        /^Keep Faceplate open and the screen on while Living room/,
+      ),
     ).toBeOnTheScreen();
   });
 
-  test('going to the background warns that playback may stop', async () => {
+  test('the background warning is on screen when the user returns', async () => {
     await playAlbumOn('Living room');
     await advanceTime(5000);
     await setAppState('background');
+    await advanceTime(30000);
+    await setAppState('active');
     expect(await findText(BACKGROUND_WARNING)).toBeOnTheScreen();
   });
 
