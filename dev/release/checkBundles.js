@@ -3,9 +3,9 @@
 const { execFileSync } = require('node:child_process');
 const fs = require('node:fs');
 const path = require('node:path');
+const { assertNoDevelopmentFiles } = require('./assertNoDevelopmentFiles');
 const { PROJECT_ROOT, mapReleaseBundles } = require('./releaseBundles');
 
-const DEVELOPMENT_PATH_PATTERN = /^(dev|test|bench)\//;
 const HERMESC_PATH = path.join(
   PROJECT_ROOT,
   'node_modules/hermes-compiler/hermesc',
@@ -14,14 +14,7 @@ const HERMESC_PATH = path.join(
 );
 
 function checkBundle({ platform, bundlePath, sourcePaths }) {
-  const developmentPaths = sourcePaths.filter(sourcePath =>
-    DEVELOPMENT_PATH_PATTERN.test(sourcePath),
-  );
-  if (developmentPaths.length > 0) {
-    throw new Error(
-      `The ${platform} bundle contains development files: ${developmentPaths.join(', ')}`,
-    );
-  }
+  assertNoDevelopmentFiles({ platform, sourcePaths });
   const bytecodePath = `${bundlePath}.hbc`;
   execFileSync(
     HERMESC_PATH,
