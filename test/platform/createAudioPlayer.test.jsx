@@ -53,6 +53,12 @@ describe('local playback', () => {
     expect(player.isSetUp).toBe(false);
   });
 
+  test('uses a native player that was set up before a reload', async () => {
+    player.isSetUp = true;
+    await playItem();
+    expect(getQueuedTitles()).toEqual(['First']);
+  });
+
   test('retries the setup after Android refused it', async () => {
     nativeTrackPlayer.setupPlayer.mockRejectedValueOnce(
       new Error('background'),

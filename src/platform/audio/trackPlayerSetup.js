@@ -16,6 +16,13 @@ export function registerPlaybackService() {
   TrackPlayer.registerPlaybackService(() => () => new Promise(() => {}));
 }
 
+// The native player outlives a reload of JavaScript and a failed updateOptions.
+function ignoreRepeatedSetup(error) {
+  if (error.code !== 'player_already_initialized') {
+    throw error;
+  }
+}
+
 /** Starts the native player. Android rejects this while the app is in the background. */
 export async function setUpTrackPlayer(os) {
   const transportCapabilities = [
@@ -28,7 +35,7 @@ export async function setUpTrackPlayer(os) {
     iosCategory: IOSCategory.Playback,
     // On Android this option would also pause the remote session during a call.
     autoHandleInterruptions: os === 'ios',
-  });
+  }).catch(ignoreRepeatedSetup);
   await TrackPlayer.updateOptions({
     capabilities: [...transportCapabilities, Capability.SeekTo],
     compactCapabilities: transportCapabilities,

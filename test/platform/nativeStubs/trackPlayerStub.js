@@ -68,7 +68,10 @@ export const nativeTrackPlayer = installNativeModule('TrackPlayerModule', {
   REPEAT_TRACK: 1,
   setupPlayer: jest.fn(async () => {
     if (player.isSetUp) {
-      throw new Error('player_already_initialized');
+      throw Object.assign(
+        new Error('The player has already been initialized'),
+        { code: 'player_already_initialized' },
+      );
     }
     player.isSetUp = true;
   }),
