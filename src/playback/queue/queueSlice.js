@@ -1,4 +1,5 @@
 import { createAction } from '@reduxjs/toolkit';
+import { isTagEditTarget } from '../../library/isTagEditTarget';
 import { trackTagsUpdated } from '../../library/libraryActions';
 import {
   matchesSavedTrack,
@@ -52,11 +53,11 @@ const HANDLERS = {
       queuedTrack => matchesSavedTrack(queuedTrack, previousTrack),
       () => track,
     ),
-  [trackTagsUpdated.type]: (queue, { serverId, objectId, tags }) =>
+  [trackTagsUpdated.type]: (queue, edit) =>
     updateTracks(
       queue,
-      track => track.serverId === serverId && track.objectId === objectId,
-      track => ({ ...track, ...tags }),
+      track => isTagEditTarget(track, edit),
+      track => ({ ...track, ...edit.tags }),
     ),
 };
 
