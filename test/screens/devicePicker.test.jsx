@@ -3,6 +3,7 @@ import { selectActiveDevice } from '../../src/devices/deviceSelectors';
 import { playTracks } from '../../src/playback/queueThunks';
 import { createTrack } from '../../src/lib/mediaObjects';
 import { createEquipmentPlatform } from '../devices/support/createEquipmentPlatform';
+import { addServerTools } from '../fakes/faceplateProtocol/addServerTools';
 import { createFakeMediaServer } from '../fakes/fakeMediaServer';
 import { createFakeRenderer } from '../fakes/fakeRenderer';
 import {
@@ -74,6 +75,21 @@ test('a relaunch opens Home on the saved device', async () => {
   await app.stop();
   await renderApp(platform);
   expect(screen.getByRole('heading', { name: 'Study' })).toBeOnTheScreen();
+});
+
+test('a music server opens its tools and leaves the active device alone', async () => {
+  const server = createFakeMediaServer({ name: 'Attic' });
+  addServerTools(server);
+  const platform = createEquipmentPlatform([
+    createFakeRenderer({ name: 'Study' }),
+    server,
+  ]);
+  const { store } = await renderAppWithDevice(platform, 'Study');
+  await tap(/^Change device/, /^Attic/);
+  expect(
+    screen.getByRole('heading', { name: 'Server tools' }),
+  ).toBeOnTheScreen();
+  expect(selectActiveDevice(store.getState()).name).toBe('Study');
 });
 
 describe('choosing another device while music plays', () => {

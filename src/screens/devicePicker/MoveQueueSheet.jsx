@@ -3,11 +3,18 @@ import Speaker from 'lucide-react-native/icons/speaker';
 import { useSelector } from 'react-redux';
 import { BottomSheet } from '../../components/sheets/BottomSheet';
 import { SheetRow } from '../../components/sheets/SheetRow';
+import { selectActiveDevice } from '../../devices/deviceSelectors';
+import { PHONE_DEVICE_ID } from '../../devices/phoneDevice';
 import { selectCurrentEntry } from '../../playback/playbackSelectors';
 
 /** Asks whether the playing queue follows the user to `device`, if not null. */
 export function MoveQueueSheet({ device, onMove, onSwitch, onClose }) {
   const title = useSelector(state => selectCurrentEntry(state)?.track.title);
+  const activeDevice = useSelector(selectActiveDevice);
+  const outcome =
+    activeDevice?.id === PHONE_DEVICE_ID
+      ? 'This phone stops.'
+      : `${activeDevice?.name} isn’t stopped.`;
   return (
     <BottomSheet
       isVisible={device !== null}
@@ -23,7 +30,7 @@ export function MoveQueueSheet({ device, onMove, onSwitch, onClose }) {
       <SheetRow
         icon={Speaker}
         label="Switch without the music"
-        description="Your queue is kept, and waits until you press Play."
+        description={`${outcome} Your queue waits until you press Play.`}
         onPress={onSwitch}
       />
     </BottomSheet>
