@@ -37,6 +37,7 @@ export function AppLayout() {
     >
       <View style={styles.window}>
         <View
+          collapsable={false}
           aria-hidden={isTwoPane && isPaneExpanded}
           style={[styles.stack, { width: stackWidth, marginLeft: insets.left }]}
         >

@@ -30,6 +30,12 @@ const ROUTES = {
   ...toneRoutes,
 };
 
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // iOS 26 would start the back gesture anywhere, including on a slider.
+  fullScreenGestureEnabled: false,
+};
+
 const ROUTE_OPTIONS = {
   // A native modal would cover the sheets and toasts, so this is a card.
   NowPlaying: { animation: 'slide_from_bottom', gestureEnabled: false },
@@ -40,7 +46,7 @@ export function RootStack() {
   return (
     <Stack.Navigator
       initialRouteName={hasActiveDevice ? 'Home' : 'DevicePicker'}
-      screenOptions={{ headerShown: false }}
+      screenOptions={SCREEN_OPTIONS}
     >
       {Object.entries(ROUTES).map(([name, component]) => (
         <Stack.Screen

@@ -23,7 +23,7 @@ test('acceptance 9: three failed polls show the reconnect banner and disable the
     expect(screen.getByRole('button', { name })).toBeDisabled();
   }
   for (const name of ['Position', 'Volume']) {
-    expect(screen.getByRole('slider', { name })).toBeDisabled();
+    expect(screen.getByRole('adjustable', { name })).toBeDisabled();
   }
 });
 

@@ -21,7 +21,7 @@ test('acceptance 7: on Bluetooth the tone sliders are disabled with an explanati
   await tap('Bluetooth', 'Menu', 'Tone');
 
   for (const name of ['Bass', 'Mid', 'Treble']) {
-    expect(screen.getByRole('slider', { name })).toBeDisabled();
+    expect(screen.getByRole('adjustable', { name })).toBeDisabled();
   }
   expect(screen.getByText('Tone is off for Bluetooth')).toBeOnTheScreen();
 });
@@ -34,11 +34,11 @@ test('acceptance 8: bass +4 reaches the amplifier and remains after reopening To
   await tap('Back', 'Menu', 'Tone');
 
   expect(amplifier.getActions('main/setEqualizer').at(-1).args.low).toBe('4');
-  expect(screen.getByRole('slider', { name: 'Bass' })).toHaveAccessibilityValue(
-    {
-      now: 4,
-    },
-  );
+  expect(
+    screen.getByRole('adjustable', { name: 'Bass' }),
+  ).toHaveAccessibilityValue({
+    now: 4,
+  });
 });
 
 test('acceptance 12: a device other than the compact system has no room tuning', async () => {

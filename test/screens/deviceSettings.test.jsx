@@ -115,6 +115,6 @@ test('pairing gives a fixed-volume player the volume of the amplifier', async ()
   await pressControl('radio', 'Phono');
   await tap('Back');
   expect(
-    screen.getByRole('slider', { name: 'Volume' }),
+    screen.getByRole('adjustable', { name: 'Volume' }),
   ).toHaveAccessibilityValue({ now: 27 });
 });

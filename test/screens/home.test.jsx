@@ -59,7 +59,7 @@ test('inputs, power and volume are disabled while the device is unreachable', as
   await advanceTime(16000);
   expect(getButton('Bluetooth')).toBeDisabled();
   expect(getButton('Switch on')).toBeDisabled();
-  expect(screen.getByRole('slider', { name: 'Volume' })).toBeDisabled();
+  expect(screen.getByRole('adjustable', { name: 'Volume' })).toBeDisabled();
 });
 
 test('the menu of a plain renderer offers neither Tone nor Server tools', async () => {
@@ -76,5 +76,5 @@ test('Change source on a locked Tone screen unlocks the faders', async () => {
   await tap('Menu', 'Tone', 'Change source');
   fireEvent.press(screen.getByRole('radio', { name: 'Phono' }));
   await advanceTime(500);
-  expect(screen.getByRole('slider', { name: 'Bass' })).toBeEnabled();
+  expect(screen.getByRole('adjustable', { name: 'Bass' })).toBeEnabled();
 });

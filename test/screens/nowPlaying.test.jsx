@@ -51,7 +51,7 @@ test('a screen reader seeks forward by ten seconds', async () => {
   await tap('Pause');
   const startSec = renderer.getState().positionSec;
   fireEvent(
-    screen.getByRole('slider', { name: 'Position' }),
+    screen.getByRole('adjustable', { name: 'Position' }),
     'accessibilityAction',
     { nativeEvent: { actionName: 'increment' } },
   );

@@ -55,7 +55,7 @@ export function DeviceChip() {
 const useStyles = createThemedStyles(colors => ({
   target: {
     height: sizes.touchTarget,
-    maxWidth: '48%',
+    maxWidth: '56%',
     flexShrink: 1,
     justifyContent: 'center',
     paddingHorizontal: 6,

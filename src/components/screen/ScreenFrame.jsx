@@ -1,8 +1,9 @@
 import { useMemo, useState } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { sizes } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
+import { KeyboardAvoidingFrame } from '../ui/KeyboardAvoidingFrame';
 import { ScreenScrollContext } from './screenContext';
 
 const TITLE_SCROLL_OFFSET = 56;
@@ -40,10 +41,7 @@ export function ScreenFrame({
   return (
     <View style={styles.screen}>
       {backdrop}
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.body, { paddingTop: topInset }]}
-      >
+      <KeyboardAvoidingFrame style={[styles.body, { paddingTop: topInset }]}>
         {renderHeader(isScrolled)}
         <View style={styles.body}>
           <ScreenScrollContext value={screenScroll}>
@@ -64,7 +62,7 @@ export function ScreenFrame({
             {footer}
           </View>
         )}
-      </KeyboardAvoidingView>
+      </KeyboardAvoidingFrame>
       {!footer && miniPlayer}
     </View>
   );

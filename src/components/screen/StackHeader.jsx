@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
   breadcrumbs: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   breadcrumb: {
     height: sizes.touchTarget,
-    flexShrink: 2,
+    maxWidth: '32%',
     justifyContent: 'center',
   },
   currentTitle: { flexShrink: 1 },

@@ -1,6 +1,5 @@
 import { useEffect, useMemo } from 'react';
 import {
-  KeyboardAvoidingView,
   Pressable,
   ScrollView,
   StyleSheet,
@@ -22,6 +21,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { releaseSpring, timings } from '../../theme/motion';
 import { radii, sizes } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
+import { KeyboardAvoidingFrame } from '../ui/KeyboardAvoidingFrame';
 import { Text } from '../ui/Text';
 import { Overlay } from './OverlayHost';
 
@@ -93,7 +93,11 @@ function SheetPanel({ isOpen, onClose, title, header, children }) {
   });
 
   return (
-    <View aria-hidden={!isOpen} style={[styles.layer, !isOpen && styles.inert]}>
+    <View
+      collapsable={false}
+      aria-hidden={!isOpen}
+      style={[styles.layer, !isOpen && styles.inert]}
+    >
       <Animated.View style={[styles.scrim, scrimStyle]}>
         <Pressable
           role="button"
@@ -102,10 +106,7 @@ function SheetPanel({ isOpen, onClose, title, header, children }) {
           style={styles.layer}
         />
       </Animated.View>
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.anchor, { paddingTop: topInset }]}
-      >
+      <KeyboardAvoidingFrame style={[styles.anchor, { paddingTop: topInset }]}>
         <Animated.View
           role="dialog"
           onAccessibilityEscape={() => close()}
@@ -135,7 +136,7 @@ function SheetPanel({ isOpen, onClose, title, header, children }) {
             {children}
           </ScrollView>
         </Animated.View>
-      </KeyboardAvoidingView>
+      </KeyboardAvoidingFrame>
     </View>
   );
 }

@@ -1,12 +1,29 @@
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { Modal } from 'react-native-paper';
 import { useClosingContent } from '../../hooks/useClosingContent';
+import { useLayout } from '../../hooks/useLayout';
 import { radii, sizes } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { Text } from '../ui/Text';
 import { Overlay } from './OverlayHost';
+
+const MAX_WIDTH = 400;
+
+/**
+ * Returns `{width, maxHeight}` in points. On iOS, Paper gives `width` and
+ * `maxWidth` to different views, so percentages with limits do not work.
+ */
+function useDialogSize() {
+  const { width, height } = useWindowDimensions();
+  const { topInset, bottomInset } = useLayout();
+  const marginSize = 2 * sizes.pageMargin;
+  return {
+    width: Math.min(MAX_WIDTH, width - marginSize),
+    maxHeight: height - topInset - bottomInset - marginSize,
+  };
+}
 
 /** Asks before an action. The caller hides it in both callbacks. */
 export function ConfirmDialog({
@@ -20,6 +37,7 @@ export function ConfirmDialog({
   onCancel,
 }) {
   const styles = useStyles();
+  const dialogSize = useDialogSize();
   const text = useClosingContent(isVisible, { title, message, confirmLabel });
   if (text === null) {
     return null;
@@ -37,6 +55,7 @@ export function ConfirmDialog({
           role="alertdialog"
           aria-hidden={!isVisible}
           alwaysBounceVertical={false}
+          style={dialogSize}
           contentContainerStyle={[styles.content, !isVisible && styles.inert]}
         >
           <Text role="heading" variant="titleLarge">
@@ -60,9 +79,6 @@ export function ConfirmDialog({
 const useStyles = createThemedStyles(colors => ({
   backdrop: { alignItems: 'center', padding: sizes.pageMargin },
   dialog: {
-    width: '100%',
-    maxWidth: 400,
-    maxHeight: '100%',
     borderRadius: radii.sheet,
     backgroundColor: colors.surface,
   },

@@ -2,8 +2,14 @@ import {
   NavigationContext,
   NavigationRouteContext,
 } from '@react-navigation/native';
-import { createContext, useContext, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useLayoutEffect,
+  useState,
+} from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 const OpenCountContext = createContext(null);
@@ -17,7 +23,12 @@ export function OverlayHost({ renderAbove, children }) {
   return (
     <OpenCountContext value={setOpenCount}>
       <Portal.Host>
-        <View aria-hidden={openCount > 0} style={styles.content}>
+        {/* Unflattening this view for aria-hidden would detach the native stack. */}
+        <View
+          collapsable={false}
+          aria-hidden={openCount > 0}
+          style={styles.content}
+        >
           {children}
         </View>
       </Portal.Host>
@@ -31,6 +42,14 @@ export function Overlay({ isOpen, children }) {
   const setOpenCount = useContext(OpenCountContext);
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
+  // A keyboard that is already open would cover the overlay. This runs before
+  // the Portal mounts `children`, so their autoFocus still applies.
+  useLayoutEffect(() => {
+    if (isOpen) {
+      Keyboard.dismiss();
+    }
+  }, [isOpen]);
+
   useEffect(() => {
     if (!isOpen) {
       return undefined;

@@ -1,10 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
 import Lock from 'lucide-react-native/icons/lock';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { sizes } from '../../theme/tokens';
 import { Icon } from '../ui/Icon';
 import { PressableRow } from '../ui/PressableRow';
-import { Text } from '../ui/Text';
+import { RowLabel } from '../ui/RowLabel';
 
 function getContentColor({ isDisabled, isDanger, isSelected }) {
   if (isDisabled) {
@@ -42,16 +42,7 @@ export function SheetRow({
       {...props}
     >
       {icon ? <Icon icon={icon} color={color} /> : leading}
-      <View style={styles.text}>
-        <Text variant="titleSmall" color={color}>
-          {label}
-        </Text>
-        {description ? (
-          <Text variant="caption" color="textSecondary">
-            {description}
-          </Text>
-        ) : null}
-      </View>
+      <RowLabel label={label} description={description} color={color} />
       {isSelected && <Icon icon={Check} color="accent" />}
       {isDisabled && <Icon icon={Lock} size={18} color="textDisabled" />}
     </PressableRow>
@@ -65,5 +56,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: sizes.pageMargin,
     paddingVertical: 8,
   },
-  text: { flex: 1 },
 });

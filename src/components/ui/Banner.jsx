@@ -3,7 +3,7 @@ import { radii } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
 import { Button } from './Button';
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { RowLabel } from './RowLabel';
 
 /** An inline notice. `action` is `{label, onPress}`. */
 export function Banner({ icon, title, message, action, style }) {
@@ -11,14 +11,14 @@ export function Banner({ icon, title, message, action, style }) {
   return (
     <View style={[styles.banner, style]}>
       <Icon icon={icon} color="accent" />
-      <View accessible role="alert" aria-live="polite" style={styles.text}>
-        <Text variant="titleSmall">{title}</Text>
-        {message ? (
-          <Text variant="caption" color="textSecondary">
-            {message}
-          </Text>
-        ) : null}
-      </View>
+      <RowLabel
+        accessible
+        role="alert"
+        aria-live="polite"
+        label={title}
+        description={message}
+        style={styles.text}
+      />
       {action && (
         <Button
           variant="text"
@@ -40,6 +40,6 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radii.tile,
     backgroundColor: colors.surfaceAccent,
   },
-  text: { flex: 1, paddingVertical: 12 },
+  text: { paddingVertical: 12 },
   action: { marginHorizontal: -10, maxWidth: '45%' },
 }));

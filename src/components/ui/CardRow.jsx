@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
 import { PressableRow } from './PressableRow';
+import { RowLabel } from './RowLabel';
 import { Text } from './Text';
 
 /**
@@ -21,19 +22,11 @@ export function CardRow({
   const content = (
     <>
       {icon && <Icon icon={icon} color={isDisabled ? 'outline' : 'accent'} />}
-      <View style={styles.text}>
-        <Text
-          variant="titleSmall"
-          color={isDisabled ? 'textDisabled' : 'textPrimary'}
-        >
-          {label}
-        </Text>
-        {description ? (
-          <Text variant="caption" color="textSecondary">
-            {description}
-          </Text>
-        ) : null}
-      </View>
+      <RowLabel
+        label={label}
+        description={description}
+        color={isDisabled ? 'textDisabled' : 'textPrimary'}
+      />
       {value ? (
         <Text color="textSecondary" numberOfLines={2} style={styles.value}>
           {value}
@@ -70,6 +63,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
     paddingVertical: 10,
   },
-  text: { flex: 1 },
   value: { maxWidth: '50%', textAlign: 'right' },
 });

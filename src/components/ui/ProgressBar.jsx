@@ -2,10 +2,10 @@ import { View } from 'react-native';
 import { radii } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
 
-/** `fraction` runs from 0 to 1. Without `label` the bar is decorative. */
+/** `fraction` runs from 0 to 1, and NaN counts as 0. Without `label` the bar is decorative. */
 export function ProgressBar({ fraction, label, height = 4, style }) {
   const styles = useStyles();
-  const percent = Math.min(100, Math.max(0, fraction * 100));
+  const percent = Math.min(100, Math.max(0, fraction * 100 || 0));
   return (
     <View
       accessible={Boolean(label)}

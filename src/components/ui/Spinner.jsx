@@ -1,7 +1,14 @@
 import { ActivityIndicator } from 'react-native';
 import { useTheme } from '../../theme/useTheme';
 
+/** ActivityIndicator ignores `aria-label`, so `label` is its accessibilityLabel. */
 export function Spinner({ color = 'accent', label = 'Loading' }) {
   const { colors } = useTheme();
-  return <ActivityIndicator aria-label={label} color={colors[color]} />;
+  return (
+    <ActivityIndicator
+      accessible
+      accessibilityLabel={label}
+      color={colors[color]}
+    />
+  );
 }

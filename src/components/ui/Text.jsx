@@ -10,6 +10,8 @@ export function Text({
   variant = 'body',
   color = 'textPrimary',
   isCentered = false,
+  // React Native maps this prop for View only.
+  'aria-live': liveRegion,
   style,
   ...props
 }) {
@@ -17,6 +19,7 @@ export function Text({
   const textStyle = typography[variant];
   return (
     <NativeText
+      accessibilityLiveRegion={liveRegion}
       maxFontSizeMultiplier={
         textStyle.fontSize > 30 ? HEADING_FONT_SCALE : undefined
       }

@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo, TextInput, View } from 'react-native';
 import { fonts, radii, sizes } from '../../theme/tokens';
 import { createThemedStyles, useTheme } from '../../theme/useTheme';
 import { Icon } from './Icon';
@@ -22,9 +22,14 @@ export function BareTextInput(props) {
   );
 }
 
+/** Shows the string `children` and announces it, as iOS has no live regions. */
 export function FieldError({ children }) {
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(children);
+  }, [children]);
+
   return (
-    <Text role="alert" aria-live="polite" variant="caption" color="danger">
+    <Text role="alert" variant="caption" color="danger">
       {children}
     </Text>
   );

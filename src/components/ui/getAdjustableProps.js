@@ -15,7 +15,8 @@ export function getAdjustableProps({
 }) {
   return {
     accessible: true,
-    role: 'slider',
+    // iOS gives role="slider" no adjustable trait, and `role` overrides this prop.
+    accessibilityRole: 'adjustable',
     'aria-label': label,
     'aria-disabled': isDisabled,
     'aria-valuemin': min,

@@ -5,7 +5,7 @@ import { advanceTime } from '../../support/renderApp';
 export async function adjustSlider(name, stepCount) {
   const actionName = stepCount > 0 ? 'increment' : 'decrement';
   for (let index = 0; index < Math.abs(stepCount); index += 1) {
-    fireEvent(screen.getByRole('slider', { name }), 'accessibilityAction', {
+    fireEvent(screen.getByRole('adjustable', { name }), 'accessibilityAction', {
       nativeEvent: { actionName },
     });
     await advanceTime(250);
