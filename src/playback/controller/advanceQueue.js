@@ -9,7 +9,7 @@ import { listPassedItems, postponeUnplayedEntries } from './followDevice';
 import { stopSession } from './loadEntry';
 import { reportGaplessFallback, reportMissedAdvance } from './playbackMessages';
 import { getPlayerEntry, getQueue } from './runtime';
-import { getOvershootSec, matchesItem } from './session';
+import { getDurationSec, getOvershootSec, matchesItem } from './session';
 import { startPlayback } from './startPlayback';
 import { MAX_OVERDUE_SEC, isObservedLate } from './timeouts';
 import { stopsAtTrackEnd } from './upcomingEntry';
@@ -101,16 +101,20 @@ export async function finishTrack(player, verdict, observation, signal) {
   }
 }
 
+/** True while the device reports the next URI with the current track's position. */
+function isTailAudible(session, { positionSec, atMs }) {
+  const overshootSec = getOvershootSec(session, atMs) ?? Infinity;
+  const remainingSec = getDurationSec(session) - positionSec;
+  return (
+    session.status === 'playing' &&
+    Math.abs(overshootSec) < MAX_ANNOUNCEMENT_LEAD_SEC &&
+    (overshootSec < 0 || remainingSec < MAX_ANNOUNCEMENT_LEAD_SEC)
+  );
+}
+
 /** Loads the right entry after the device moved to an `item` that an edit withdrew. */
 export async function replaceOutdatedTrack(player, item, observation, signal) {
-  const { session } = player.runtime;
-  const overshootSec = getOvershootSec(session, observation.atMs);
-  const isTailAudible =
-    session.status === 'playing' &&
-    overshootSec !== null &&
-    overshootSec < 0 &&
-    overshootSec > -MAX_ANNOUNCEMENT_LEAD_SEC;
-  if (isTailAudible) {
+  if (isTailAudible(player.runtime.session, observation)) {
     return;
   }
   const lastPlayedItem = listPassedItems(player, item)

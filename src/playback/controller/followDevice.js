@@ -49,6 +49,10 @@ export function adoptItem(player, item, observation) {
 
 /** Lists the items that the device has played or passed on its way to `item`. */
 export function listPassedItems({ runtime }, item) {
+  // An entry inserted before a former successor may have arrived too late.
+  if (runtime.replacedItems.some(({ entryId }) => entryId === item.entryId)) {
+    return [];
+  }
   const { upcoming } = listQueuedItems(runtime);
   return upcoming.slice(0, Math.max(upcoming.indexOf(item), 0));
 }

@@ -181,6 +181,17 @@ test('a deletion whose response is lost does not drop the moved entry', async ()
   expect(renderer.getQueuedTitles()).toEqual(['A', 'C', 'D', 'B']);
 });
 
+test('an insert that arrives after the track change is not lost', async () => {
+  const { app, renderer, tracks } = await setUpPlayingQueue(2);
+  await advanceSeconds(57);
+  renderer.overrideAction('Insert', { delayMs: 1500, count: 1 });
+
+  await app.run(playTracksNext({ tracks: [tracks[5]] }));
+  await advanceSeconds(200);
+
+  expect(listAudibleTracks(renderer)).toEqual(['A', 'B*', 'F', 'B']);
+});
+
 test('an entry added during an outage plays after the device returns', async () => {
   const { app, renderer, tracks } = await setUpPlayingQueue(4);
   renderer.setBehavior('offline');
