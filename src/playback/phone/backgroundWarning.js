@@ -1,7 +1,4 @@
-import {
-  selectActiveDevice,
-  selectIsAppActive,
-} from '../../devices/deviceSelectors';
+import { selectIsAppActive } from '../../devices/deviceSelectors';
 import { showMessage } from '../../messages/messagesSlice';
 import { trackStarted } from '../playbackActions';
 import {
@@ -14,6 +11,8 @@ import {
   startWarningShown,
 } from './phonePlaybackSlice';
 
+const START_WARNING =
+  'Keep Faceplate open. Locking this phone may stop its music.';
 const BACKGROUND_WARNING =
   'Music from this phone may stop while Faceplate is in the background.';
 
@@ -23,13 +22,8 @@ function handleTrackStart(action, { dispatch, getState }) {
     dispatch(phonePlaybackRecovered());
   }
   if (selectDependsOnPhoneServer(state) && !selectHasShownStartWarning(state)) {
-    const { name } = selectActiveDevice(state);
     dispatch(startWarningShown());
-    dispatch(
-      showMessage({
-        text: `Keep Faceplate open and the screen on while ${name} plays music from this phone.`,
-      }),
-    );
+    dispatch(showMessage({ text: START_WARNING }));
   }
 }
 

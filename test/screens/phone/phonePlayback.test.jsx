@@ -97,9 +97,7 @@ describe('on a renderer', () => {
   test('starting playback says to keep the app open', async () => {
     await playAlbumOn('Living room');
     expect(
-      await findText(
-        /^Keep Faceplate open and the screen on while Living room/,
-      ),
+      await findText(/^Keep Faceplate open. Locking this phone/),
     ).toBeOnTheScreen();
   });
 
