@@ -67,7 +67,8 @@ export function addDemoServerTools(server, media) {
     disc: media.disc,
     importSources: createImportSources(media),
     dacName: DAC_NAME,
-    totalBytes: 32e9,
+    totalBytes: 8e9,
+    otherBytes: 7e8,
   };
   addServerTools(server, options);
   server.panelActions.push(...listPanelActions(server, options));

@@ -24,8 +24,11 @@ const REFUSAL_REASONS_BY_FAULT = {
 const createRefusal = (reason, message, currentTrack = null) =>
   Object.assign(new UpnpRefusedError(message), { reason, currentTrack });
 
-/** Descends to the first tracks, looking for an object with restricted="0". */
-async function hasWritableObject({ description, upnpClient }) {
+/**
+ * Descends to the first tracks, looking for a non-empty container with
+ * restricted="0". A read-only Rygel restricts its directories but not its items.
+ */
+async function hasWritableContainer({ description, upnpClient }) {
   const pendingIds = [ROOT_OBJECT_ID];
   let requestCount = 0;
   while (pendingIds.length > 0 && requestCount++ < MAX_PROBE_REQUEST_COUNT) {
@@ -36,17 +39,16 @@ async function hasWritableObject({ description, upnpClient }) {
       }),
     );
     const objects = page?.objects ?? [];
-    if (objects.some(object => !object.isRestricted)) {
+    const containers = objects.filter(
+      ({ kind, childCount }) => kind === 'container' && childCount !== 0,
+    );
+    if (containers.some(container => !container.isRestricted)) {
       return true;
     }
     if (objects.some(object => object.kind === 'track')) {
       return false;
     }
-    pendingIds.unshift(
-      ...objects
-        .filter(container => container.childCount !== 0)
-        .map(container => container.objectId),
-    );
+    pendingIds.unshift(...containers.map(container => container.objectId));
   }
   return false;
 }
@@ -143,7 +145,7 @@ export async function connectTagEditing(context) {
     );
     const isSupported =
       actionNames.includes('UpdateObject') &&
-      (await hasWritableObject(context));
+      (await hasWritableContainer(context));
     return isSupported ? createTagEditingControl(context) : null;
   } catch (error) {
     if (!isPermanentFailure(error)) {

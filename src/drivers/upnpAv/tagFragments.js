@@ -44,12 +44,12 @@ function findTagFragments(didl, track, tagName) {
 }
 
 function formatFragment({ name, attributes }, tagName, value) {
-  if (value === null) {
-    return '';
+  const formatElement = text => `<${name}${attributes}>${text}</${name}>`;
+  if (tagName === 'year') {
+    // Rygel 0.42 rejects a bare year, and crashes if dc:date is deleted.
+    return formatElement(value === null ? '' : `${value}-01-01`);
   }
-  // Rygel rejects a bare year.
-  const text = tagName === 'year' ? `${value}-01-01` : String(value);
-  return `<${name}${attributes}>${escapeXml(text)}</${name}>`;
+  return value === null ? '' : formatElement(escapeXml(String(value)));
 }
 
 const joinFragments = fragments =>

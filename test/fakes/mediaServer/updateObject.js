@@ -1,7 +1,7 @@
 import { UpnpFault } from '../upnp/soap';
 import { isEscaped, unescapeXml } from '../upnp/xml';
 
-const parseYear = date => Number(date.slice(0, 4));
+const parseYear = date => (date ? Number(date.slice(0, 4)) : null);
 
 const WRITABLE_TAGS = {
   'dc:title': { key: 'title', parseValue: String },

@@ -55,7 +55,11 @@ function SourceOption({ source, isSelected, onPress }) {
       style={[styles.option, isSelected && styles.selectedOption]}
       onPress={onPress}
     >
-      <Artwork icon={getSourceType(source).icon} radius={radii.field} />
+      <Artwork
+        icon={getSourceType(source).icon}
+        radius={radii.field}
+        style={isSelected && styles.selectedIcon}
+      />
       <View style={styles.optionText}>
         <Text variant="titleMedium" numberOfLines={2}>
           {source.name}
@@ -183,6 +187,7 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.accent,
     backgroundColor: colors.surfaceAccent,
   },
+  selectedIcon: { backgroundColor: colors.surface },
   optionText: { flex: 1, gap: 2 },
   hint: { marginTop: 4 },
 }));

@@ -17,7 +17,7 @@ export function DiscardGuard({ isActive }) {
     <ConfirmDialog
       isVisible={blockedAction !== null}
       title="Discard your changes?"
-      message="Some of what you typed isn’t saved to the server."
+      message="They haven’t been saved to the server."
       cancelLabel="Keep editing"
       confirmLabel="Discard"
       isDestructive

@@ -36,7 +36,10 @@ function describeSaveError(error, { serverName, tags }) {
     case 'invalidValue':
       return {
         title: 'Not accepted',
-        message: `${serverName} refused one of these values. Change it and save again.`,
+        message:
+          tags.year === null
+            ? `${serverName} can’t remove a year. Enter one and save again.`
+            : `${serverName} refused one of these values. Change it and save again.`,
       };
     case 'notFound':
       return {

@@ -129,9 +129,9 @@ function ObjectList({ routeContainer, title }) {
           data={matches ?? snapshot}
           getItemCount={() => rowCount}
           getItem={(data, index) => ({
-            key: String(index),
             object: matches ? matches[index] : getObjectAt(snapshot, index),
           })}
+          keyExtractor={(row, index) => String(index)}
           renderItem={renderRow}
           getItemLayout={viewport.getItemLayout}
           initialNumToRender={14}

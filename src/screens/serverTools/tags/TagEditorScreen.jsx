@@ -71,11 +71,14 @@ function SaveProgress({ progress: { doneCount, totalCount } }) {
   );
 }
 
-/** A server that groups by tag removes the album's container when they change. */
-function countRoutesToClose(navigation, object, tags) {
+/** A server groups albums by name and artist, so a change removes the container. */
+function countRoutesToClose(navigation, object, edits) {
   const previousRoute = navigation.getState().routes.at(-2);
   const isShownBeneath = previousRoute?.params?.container?.id === object.id;
-  return isShownBeneath && 'album' in tags ? 2 : 1;
+  const isRegrouped = edits.some(
+    ({ tags }) => 'album' in tags || 'artist' in tags,
+  );
+  return isShownBeneath && isRegrouped ? 2 : 1;
 }
 
 function TagForm({ object, loadedTracks, navigation }) {
@@ -108,10 +111,11 @@ function TagForm({ object, loadedTracks, navigation }) {
     }
     if (await form.saveEdits()) {
       dispatch(showMessage({ text: `Saved to ${serverName}` }));
-      setClosingRouteCount(countRoutesToClose(navigation, object, form.tags));
+      setClosingRouteCount(countRoutesToClose(navigation, object, form.edits));
     }
   }
 
+  const saveLabel = isAlbum && hasFailures ? 'Retry' : 'Save to server';
   const footer = (
     <>
       {isAlbum && form.progress && <SaveProgress progress={form.progress} />}
@@ -119,7 +123,7 @@ function TagForm({ object, loadedTracks, navigation }) {
         <Button label="Cancel" onPress={() => navigation.goBack()} />
         <Button
           variant="primary"
-          label={isAlbum && hasFailures ? 'Retry' : 'Save to server'}
+          label={form.progress ? 'Saving' : saveLabel}
           isDisabled={!form.isDirty}
           isBusy={form.progress !== null}
           onPress={submitForm}

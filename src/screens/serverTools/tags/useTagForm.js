@@ -54,6 +54,7 @@ export function useTagForm(loadedTracks) {
   return {
     tracks,
     tags,
+    edits,
     invalidTagNames,
     progress,
     saveEdits,
