@@ -132,6 +132,19 @@ test('finds a letter among titles that are all lowercase', async () => {
   expect(await locate('M')).toBe(findInitial(titles, 'm'));
 });
 
+test.each(LETTERS)(
+  'finds %s in byte order when the first page has only digits',
+  async letter => {
+    const initials = [
+      ...'1AAABBBCCCDDEFFGHHIIJKLLLMMMNOPPQRRSSSSSTTTTTTTUVWWXYZdeÅÉ',
+    ];
+    const titles = generateTitles(20000, initials).sort(compareBytes);
+    const { locate } = await openLocator(titles);
+
+    expect(await locate(letter)).toBe(findInitial(titles, letter));
+  },
+);
+
 test('finds digits that sort after the letters', async () => {
   const titles = [
     ...generateTitles(2000, LETTERS).sort(),
@@ -175,4 +188,25 @@ test.each([
   const { firstPage } = await openLocator(titles);
 
   expect(isSortedByTitle(firstPage, titles.length)).toBe(expected);
+});
+
+test('finds any capital in byte order among digits, lowercase and accents', async () => {
+  const initials = fc.array(fc.constantFrom(...LETTERS, ...'1(adezÅÉ日'), {
+    maxLength: 40,
+  });
+  await fc.assert(
+    fc.asyncProperty(
+      initials,
+      fc.constantFrom(...LETTERS),
+      async (otherInitials, letter) => {
+        const titles = generateTitles(3000, [letter, ...otherInitials]).sort(
+          compareBytes,
+        );
+        const { locate } = await openLocator(titles);
+
+        expect(await locate(letter)).toBe(findInitial(titles, letter));
+      },
+    ),
+    { seed: 8, numRuns: 300 },
+  );
 });

@@ -56,10 +56,10 @@ function countInversions(titles, getRank) {
  * Returns `{getRank, inversionCount}` for the collation that best explains
  * the order of `titles`.
  */
-export function detectCollation(titles) {
-  // Without capitals, byte order would rank the letter "M" before every title.
-  const hasCapitals = titles.some(title => /^[A-Z]/.test(title));
-  return COLLATIONS.filter(getRank => hasCapitals || getRank !== getByteRank)
+export function detectCollation(titles, { excludesByteOrder = false } = {}) {
+  return COLLATIONS.filter(
+    getRank => !excludesByteOrder || getRank !== getByteRank,
+  )
     .map(getRank => ({
       getRank,
       inversionCount: countInversions(titles, getRank),

@@ -45,9 +45,25 @@ function extractSamples({ startingIndex, slots }) {
   );
 }
 
+/**
+ * True once the first title that starts with a letter is known to be lowercase.
+ * Byte order would then rank the letter "M" before every such title.
+ */
+function isFirstLetterLowercase(samples) {
+  const position = samples.findIndex(({ title }) => /^[a-z]/i.test(title));
+  const previousIndex = samples[position - 1]?.index ?? -1;
+  return (
+    samples[position]?.index === previousIndex + 1 &&
+    /^[a-z]/.test(samples[position].title)
+  );
+}
+
 /** Returns the two neighbours in `samples` between which `letter` starts. */
 function findBounds(samples, letter, objectCount) {
-  const { getRank } = detectCollation(samples.map(({ title }) => title));
+  const { getRank } = detectCollation(
+    samples.map(({ title }) => title),
+    { excludesByteOrder: isFirstLetterLowercase(samples) },
+  );
   const targetRank = letter === NON_LETTER ? getRank('Z') + 1 : getRank(letter);
 
   // The split that misplaces the fewest samples tolerates stray titles.
