@@ -1,4 +1,4 @@
-import { createAction } from '@reduxjs/toolkit';
+import { createAction, isAnyOf } from '@reduxjs/toolkit';
 
 /** `{devices, mediaServers, activeDeviceId, preferencesById}` from storage. */
 export const devicesRestored = createAction('devices/restored');
@@ -17,8 +17,14 @@ export const deviceDescribed = createAction('devices/described');
 /** `{deviceId, name}` */
 export const deviceRenamed = createAction('devices/renamed');
 
-/** `{id}` of a device or media server whose record is deleted. */
+/** `{id}` of a device or media server whose record makes room for another. */
 export const recordEvicted = createAction('devices/recordEvicted');
+
+/** `{id}` of a device or media server that the user removed, with its preferences. */
+export const deviceForgotten = createAction('devices/forgotten');
+
+/** Matches the actions that delete a record. */
+export const isRecordDeleted = isAnyOf(recordEvicted, deviceForgotten);
 
 /**
  * `{deviceId}`: the UDN is checked and the controls are ready. Dispatched again
@@ -31,6 +37,9 @@ export const deviceDisconnected = createAction('devices/disconnected');
 
 /** `{deviceId, changes}`, merged into the device's status. */
 export const deviceStatusChanged = createAction('devices/statusChanged');
+
+/** `{deviceId}`: its volume was not polled for a while, so it may be outdated. */
+export const volumeInvalidated = createAction('devices/volumeInvalidated');
 
 /** `{deviceId}` */
 export const pollSucceeded = createAction('devices/pollSucceeded');

@@ -81,6 +81,17 @@ export const selectActiveDevicePreferences = state =>
 export const selectPairedAmplifier = state =>
   selectDeviceById(state, selectActiveDevicePreferences(state).pairedAmpId);
 
+/** The IDs of the active network device and its paired amplifier. */
+export const selectInUseDeviceIds = state =>
+  [selectActiveDeviceId(state), selectPairedAmplifier(state)?.id].filter(
+    id => id && id !== PHONE_DEVICE_ID,
+  );
+
+export function selectIsDeviceOn(state, deviceId) {
+  const { connection, power } = selectDeviceStatus(state, deviceId);
+  return connection === 'connected' && power !== 'standby';
+}
+
 /**
  * The device that receives 'volume' or 'tone' commands: the paired amplifier
  * if it has `capability`, else the active device if it has, else null.
@@ -131,24 +142,25 @@ export function selectCanContinuePlayback(state, sourceType) {
 }
 
 const selectVolumeTarget = state => selectControlTarget(state, 'volume');
-const selectVolumeStatus = state =>
-  selectDeviceStatus(state, selectVolumeTarget(state)?.id);
 
-/** Volume of the active device, or of its paired amplifier. */
+/**
+ * Volume of the active device, or of its paired amplifier. A drag starts from
+ * `level`, so the volume is available only while polls keep that current.
+ */
 export const selectVolume = createSelector(
   [
     selectVolumeTarget,
-    state => selectVolumeStatus(state).volume,
-    state => selectVolumeStatus(state).connection,
-    state => selectVolumeStatus(state).power,
+    state => selectDeviceStatus(state, selectVolumeTarget(state)?.id).volume,
+    state =>
+      selectConnectionStatus(state) === 'connected' &&
+      selectIsDeviceOn(state, selectVolumeTarget(state)?.id),
     state =>
       selectDevicePreferences(state, selectVolumeTarget(state)?.id).volumeLimit,
   ],
-  (target, volume, connection, power, limit) => ({
+  (target, volume, isOn, limit) => ({
     deviceId: target?.id ?? null,
     isSupported: target !== null,
-    isAvailable:
-      connection === 'connected' && power !== 'standby' && volume !== null,
+    isAvailable: isOn && volume !== null && !volume.isStale,
     level: volume?.level ?? null,
     isMuted: volume?.isMuted ?? false,
     limit,

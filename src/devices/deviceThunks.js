@@ -3,14 +3,16 @@ import {
   selectActiveDeviceId,
   selectDeviceById,
   selectDeviceStatus,
+  selectVolume,
 } from './deviceSelectors';
 import { PHONE_DEVICE_ID } from './phoneDevice';
 import {
+  readActiveInput,
   readStatusField,
-  readStatusFields,
   runCommand,
   writeStatusField,
 } from './statusThunks';
+import { enforceVolumeLimit } from './volumeThunks';
 
 /** Makes `deviceId` the saved, active device. Resolves once it was contacted. */
 export const activateDevice =
@@ -36,10 +38,20 @@ export const reconnectActiveDevice =
     );
   };
 
-const writePower = (deviceId, power) =>
-  writeStatusField(deviceId, 'power', power, controls =>
-    controls.power.setPower(power),
+const writePower = (deviceId, power) => async (dispatch, getState) => {
+  await dispatch(
+    writeStatusField(deviceId, 'power', power, controls =>
+      controls.power.setPower(power),
+    ),
   );
+  // A paired amplifier is exempt, because Play asks about its volume.
+  const controlsOwnVolume =
+    selectActiveDeviceId(getState()) === deviceId &&
+    selectVolume(getState()).deviceId === deviceId;
+  if (power === 'on' && controlsOwnVolume) {
+    await dispatch(enforceVolumeLimit(deviceId));
+  }
+};
 
 /** Sets `power` to 'on' or 'standby'. Resolves with whether it succeeded. */
 export const setPower = (deviceId, power) => dispatch =>
@@ -58,17 +70,14 @@ export const wakeDevice = deviceId => async dispatch => {
  */
 export const wakeOnInput =
   (deviceId, isExpectedInput) => async (dispatch, getState) => {
-    const hasInputs =
-      selectDeviceStatus(getState(), deviceId).inputs.length > 0;
-    const [, activeInputId] = await Promise.all([
+    const [, activeInput] = await Promise.all([
       dispatch(wakeDevice(deviceId)),
-      dispatch(readStatusField(deviceId, 'activeInputId')),
-      hasInputs ? null : dispatch(readStatusFields(deviceId, ['inputs'])),
+      dispatch(readActiveInput(deviceId)),
     ]);
     const inputIds = selectDeviceStatus(getState(), deviceId)
       .inputs.filter(isExpectedInput)
       .map(({ id }) => id);
-    if (inputIds.length > 0 && !inputIds.includes(activeInputId)) {
+    if (inputIds.length > 0 && !inputIds.includes(activeInput?.id)) {
       await dispatch(
         writeStatusField(deviceId, 'activeInputId', inputIds[0], controls =>
           controls.inputs.selectInput(inputIds[0]),

@@ -1,12 +1,13 @@
 import { createSerialQueue } from '../lib/async';
 import { createSingleFlight } from '../lib/createSingleFlight';
+import { createAmplifierPrompt } from './amplifier/createAmplifierPrompt';
 import { startConnectionMonitor } from './connection/connectionMonitor';
 import { createDeviceRegistry } from './connection/createDeviceRegistry';
 import { createStatusTracker } from './connection/createStatusTracker';
 import { startEnvironmentMonitor } from './connection/environmentMonitor';
+import { startStatusMonitor } from './connection/statusMonitor';
 import { createVolumeWriter } from './createVolumeWriter';
 import { createScanner } from './discovery/createScanner';
-import { createAmplifierPrompt } from './prepareForPlayback';
 import { restoreDevices, startPersistence } from './state/devicePersistence';
 import { devicesReducer } from './state/devicesReducer';
 import { deviceStatusReducer } from './state/deviceStatusReducer';
@@ -35,14 +36,16 @@ export const devicesFeature = {
     const { services } = context;
     restoreDevices(context);
     startPersistence(context);
+    const stopStatusMonitor = startStatusMonitor(context);
     const stopConnectionMonitor = startConnectionMonitor(context);
     const stopEnvironmentMonitor = startEnvironmentMonitor(context);
     return () => {
       stopEnvironmentMonitor();
       stopConnectionMonitor();
+      stopStatusMonitor();
       services.scanner.cancel();
       services.volumeWriter.dropPending();
-      services.amplifierPrompt.answer('cancel');
+      services.amplifierPrompt.reset();
       services.deviceRegistry.clear();
     };
   },

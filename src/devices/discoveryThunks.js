@@ -29,7 +29,7 @@ export const addDeviceByUrl =
           selectDeviceById(getState(), id) ??
           selectMediaServerById(getState(), id),
       )
-      .filter(Boolean);
+      .filter(record => record?.descriptionUrl === descriptionUrl);
   };
 
 /** Sends a unicast search to `host` and calls `onLocation` with each answer. */

@@ -1,6 +1,13 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { isShallowEqual } from '../lib/isShallowEqual';
 import { hasCapability } from './capabilities';
-import { selectActiveDeviceId, selectDevices } from './deviceSelectors';
+import {
+  selectActiveDeviceId,
+  selectDevices,
+  selectMediaServers,
+  selectNetworkState,
+  selectScanStatus,
+} from './deviceSelectors';
 import { PHONE_DEVICE_ID } from './phoneDevice';
 
 /**
@@ -21,18 +28,17 @@ function isSecondaryRenderer(device, queueDevices) {
   );
 }
 
-const selectConnectedIds = createSelector(
-  [state => state.deviceStatus],
-  statusById =>
-    Object.keys(statusById).filter(
-      id => statusById[id].connection === 'connected',
-    ),
-  {
-    memoizeOptions: {
-      resultEqualityCheck: (first, second) => first.join() === second.join(),
-    },
-  },
-);
+const createConnectionIdsSelector = connection =>
+  createSelector(
+    [state => state.deviceStatus],
+    statusById =>
+      Object.keys(statusById).filter(
+        id => statusById[id].connection === connection,
+      ),
+    { memoizeOptions: { resultEqualityCheck: isShallowEqual } },
+  );
+
+const selectConnectedIds = createConnectionIdsSelector('connected');
 
 /** Network devices that answer now. */
 export const selectReachableDevices = createSelector(
@@ -48,13 +54,38 @@ export const selectReachableDevices = createSelector(
   },
 );
 
-/** Reachable network devices, after the active one even if it is silent. */
+/** Reachable network devices, after the active one even if it is unreachable. */
 export const selectPickerDevices = createSelector(
   [selectDevices, selectReachableDevices, selectActiveDeviceId],
   (devices, reachable, activeId) => [
     ...devices.filter(({ id }) => id === activeId && id !== PHONE_DEVICE_ID),
     ...reachable.filter(({ id }) => id !== activeId),
   ],
+);
+
+const selectUnreachableIds = createConnectionIdsSelector('unreachable');
+
+const selectCanReachNetwork = state =>
+  selectNetworkState(state).isConnected && selectScanStatus(state) !== 'denied';
+
+/** Known devices and media servers that do not answer on a working network. */
+export const selectUnreachableEquipment = createSelector(
+  [
+    selectDevices,
+    selectUnreachableIds,
+    selectMediaServers,
+    selectCanReachNetwork,
+  ],
+  (devices, unreachableIds, servers, canReachNetwork) => {
+    // A music server with tools is both a device and a media server.
+    const records = [
+      ...devices.filter(({ id }) => unreachableIds.includes(id)),
+      ...servers.filter(
+        ({ id, online }) => !online && !unreachableIds.includes(id),
+      ),
+    ];
+    return canReachNetwork ? records : [];
+  },
 );
 
 /** Amplifiers that the active device can be paired with. */

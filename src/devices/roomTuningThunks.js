@@ -21,7 +21,7 @@ const writeRoomTuning = (changes, send) => async (dispatch, getState) => {
   await dispatch(refreshStatusFields(deviceId, ['roomTuning']));
 };
 
-/** `mode` is 'off', 'freeStanding', 'nearWall' or 'corner'. */
+/** `mode` is 'off', 'freeStanding', 'nearWall', 'corner' or 'measured'. */
 export const setRoomTuningMode = mode =>
   writeRoomTuning({ mode }, roomTuning => roomTuning.setMode(mode));
 

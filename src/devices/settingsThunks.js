@@ -5,11 +5,11 @@ import {
   selectActiveDevice,
   selectActiveDeviceId,
   selectActiveDeviceStatus,
+  selectDeviceStatus,
 } from './deviceSelectors';
 import {
   readStatusField,
   refreshStatusFields,
-  requireControls,
   runCommand,
   writeStatusField,
 } from './statusThunks';
@@ -18,13 +18,14 @@ import {
 const CONTROL_CHARACTER_PATTERN = /[\u0000-\u001f\u007f]/;
 
 const SETTER_NAMES = {
+  deviceName: 'setDeviceName',
   standbyMode: 'setStandbyMode',
   isAutoOffEnabled: 'setAutoOff',
   brightness: 'setBrightness',
 };
 
 /** Returns the user's sentence for an invalid `name`, or null if it is valid. */
-export function validateName(name, maxNameBytes) {
+function validateName(name, maxNameBytes) {
   if (name === '') {
     return 'Enter a name.';
   }
@@ -54,8 +55,11 @@ export const loadDeviceSettings = () => async (dispatch, getState) => {
         ]),
       ),
     ]);
-    if (settings?.deviceName && settings.deviceName !== name) {
-      dispatch(deviceRenamed({ deviceId, name: settings.deviceName }));
+    const deviceName = settings?.deviceName;
+    // A reading that a rename has superseded is not stored.
+    const storedSettings = selectDeviceStatus(getState(), deviceId).settings;
+    if (deviceName && deviceName === storedSettings?.deviceName) {
+      dispatch(deviceRenamed({ deviceId, name: deviceName }));
     }
     return null;
   } catch (error) {
@@ -63,17 +67,24 @@ export const loadDeviceSettings = () => async (dispatch, getState) => {
   }
 };
 
+const writeSetting = (deviceId, key, value) => (dispatch, getState) => {
+  const { settings } = selectDeviceStatus(getState(), deviceId);
+  return dispatch(
+    writeStatusField(
+      deviceId,
+      'settings',
+      { ...settings, [key]: value },
+      controls => controls.settings[SETTER_NAMES[key]](value),
+    ),
+  );
+};
+
 /** Sets 'standbyMode', 'isAutoOffEnabled' or 'brightness' on the active device. */
 export const changeDeviceSetting = (key, value) => (dispatch, getState) => {
   const deviceId = selectActiveDeviceId(getState());
-  const { settings } = selectActiveDeviceStatus(getState());
-  const write = writeStatusField(
-    deviceId,
-    'settings',
-    { ...settings, [key]: value },
-    controls => controls.settings[SETTER_NAMES[key]](value),
+  return dispatch(
+    runCommand(deviceId, () => dispatch(writeSetting(deviceId, key, value))),
   );
-  return dispatch(runCommand(deviceId, () => dispatch(write)));
 };
 
 /** Resolves with null once `save(deviceId, name)` succeeded, else with the error text. */
@@ -94,10 +105,10 @@ const saveName = (text, save) => async (dispatch, getState) => {
 };
 
 /** Resolves with the error text to show beside the field, or null. */
-export const renameDevice = text => (dispatch, getState, services) =>
+export const renameDevice = text => dispatch =>
   dispatch(
     saveName(text, async (deviceId, name) => {
-      await requireControls(services, deviceId).settings.setDeviceName(name);
+      await dispatch(writeSetting(deviceId, 'deviceName', name));
       dispatch(deviceRenamed({ deviceId, name }));
     }),
   );
@@ -128,14 +139,3 @@ export const changeActivePreferences = preferences => (dispatch, getState) =>
 /** Pairs the active device with an amplifier's input. Two nulls unpair it. */
 export const pairAmplifier = (pairedAmpId, pairedAmpInputId) =>
   changeActivePreferences({ pairedAmpId, pairedAmpInputId });
-
-/** Opens the streaming service's own app. Resolves with whether it opened. */
-export const openStreamingApp = () => async (dispatch, getState, services) => {
-  const deviceId = selectActiveDeviceId(getState());
-  const appUrl =
-    services.deviceRegistry.getControls(deviceId)?.streaming?.appUrl;
-  return Boolean(appUrl) && services.platform.linking.openUrl(appUrl);
-};
-
-export const openSystemSettings = () => (dispatch, getState, services) =>
-  services.platform.linking.openSettings();

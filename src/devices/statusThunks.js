@@ -1,6 +1,7 @@
 import { describeError } from '../messages/describeError';
 import { showMessage } from '../messages/messagesSlice';
 import { pollFailed, pollSucceeded } from './deviceActions';
+import { createDeviceError, isConnectionError } from './deviceErrors';
 import {
   selectActiveDeviceId,
   selectDeviceById,
@@ -21,16 +22,23 @@ const FIELD_READERS = {
   streamingLinkStatus: ['streaming', streaming => streaming.getLinkStatus()],
 };
 
-const POLLED_FIELDS = ['power', 'activeInputId', 'volume', 'tone', 'format'];
-
-const isSilence = ({ code }) => code === 'timeout' || code === 'unreachable';
+const POLLED_FIELDS = [
+  'power',
+  'inputs',
+  'activeInputId',
+  'volume',
+  'tone',
+  'format',
+];
 
 /** Returns the controls of `deviceId`, or throws an 'unreachable' error. */
 export function requireControls(services, deviceId) {
   const controls = services.deviceRegistry.getControls(deviceId);
   if (!controls) {
-    const error = new Error(`deviceId=${deviceId} is not connected`);
-    throw Object.assign(error, { code: 'unreachable' });
+    throw createDeviceError(
+      'unreachable',
+      `deviceId=${deviceId} is not connected`,
+    );
   }
   return controls;
 }
@@ -62,19 +70,27 @@ export const readStatusFields =
     );
     if (
       results.length > 0 &&
-      results.every(({ reason }) => reason && isSilence(reason))
+      results.every(({ reason }) => reason && isConnectionError(reason))
     ) {
       throw results[0].reason;
     }
   };
 
+/** Resolves with the device's active input, freshly read, or null if it has none. */
+export const readActiveInput = deviceId => async (dispatch, getState) => {
+  const getInputs = () => selectDeviceStatus(getState(), deviceId).inputs;
+  const [activeInputId] = await Promise.all([
+    dispatch(readStatusField(deviceId, 'activeInputId')),
+    getInputs().length === 0 &&
+      dispatch(readStatusFields(deviceId, ['inputs'])),
+  ]);
+  return getInputs().find(({ id }) => id === activeInputId) ?? null;
+};
+
 const readPolledFields = deviceId => (dispatch, getState, services) =>
-  services.runDeviceTaskOnce(`poll:${deviceId}`, () => {
-    const { inputs } = selectDeviceStatus(getState(), deviceId);
-    const names =
-      inputs.length === 0 ? ['inputs', ...POLLED_FIELDS] : POLLED_FIELDS;
-    return dispatch(readStatusFields(deviceId, names));
-  });
+  services.runDeviceTaskOnce(`poll:${deviceId}`, () =>
+    dispatch(readStatusFields(deviceId, POLLED_FIELDS)),
+  );
 
 const pollAmplifier = deviceId => (dispatch, getState, services) =>
   services.runDeviceTaskOnce(`amplifier:${deviceId}`, () =>
@@ -85,8 +101,8 @@ const pollAmplifier = deviceId => (dispatch, getState, services) =>
   );
 
 /**
- * Reads power, input, volume, tone and format of the active device. Rejects if
- * it is silent. The paired amplifier is read too, and counts its own failures.
+ * Reads POLLED_FIELDS of the active device. Rejects if it does not answer. The
+ * paired amplifier is read too, and counts its own failures.
  */
 export const refreshDeviceStatus =
   () => async (dispatch, getState, services) => {

@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import {
   selectActiveDeviceId,
   selectActiveInput,
+  selectConnectionStatus,
   selectControlTarget,
   selectDeviceStatus,
 } from './deviceSelectors';
@@ -23,13 +24,13 @@ export const selectBluetoothDeviceId = state =>
  * Why tone cannot be changed: 'unsupported', 'unreachable', 'standby',
  * 'bluetooth' or 'loading'. Null when it can.
  */
-export function selectToneLockReason(state) {
+function selectToneLockReason(state) {
   const target = selectToneTarget(state);
   if (!target) {
     return 'unsupported';
   }
   const { connection, power, tone } = selectToneStatus(state);
-  if (connection === 'unreachable') {
+  if ([connection, selectConnectionStatus(state)].includes('unreachable')) {
     return 'unreachable';
   }
   if (power === 'standby') {

@@ -1,16 +1,13 @@
 import { describeError } from '../messages/describeError';
 import { showMessage } from '../messages/messagesSlice';
-import { selectDeviceStatus } from './deviceSelectors';
+import { createDeviceError } from './deviceErrors';
+import { selectActiveDeviceId, selectDeviceStatus } from './deviceSelectors';
 import {
-  readStatusField,
+  readActiveInput,
   refreshStatusFields,
   writeStatusField,
 } from './statusThunks';
-import {
-  MAX_TONE_LEVEL,
-  selectTone,
-  selectToneLockReason,
-} from './toneSelectors';
+import { MAX_TONE_LEVEL, selectTone } from './toneSelectors';
 
 const isToneLevel = level =>
   Number.isInteger(level) && Math.abs(level) <= MAX_TONE_LEVEL;
@@ -30,12 +27,18 @@ export const setToneLevels = levels => async (dispatch, getState, services) => {
     return false;
   }
 
+  const deviceIds = [...new Set([target.id, selectActiveDeviceId(getState())])];
+
   async function sendLevels(controls) {
-    // The input may have been switched on the device since the last poll.
-    await dispatch(readStatusField(target.id, 'activeInputId'));
-    if (selectToneLockReason(getState()) === 'bluetooth') {
-      const error = new Error(`deviceId=${target.id} is on a Bluetooth input`);
-      throw Object.assign(error, { code: 'refused' });
+    // An input may have been switched on a device since the last poll.
+    const inputs = await Promise.all(
+      deviceIds.map(deviceId => dispatch(readActiveInput(deviceId))),
+    );
+    if (inputs.some(input => input?.type === 'bluetooth')) {
+      throw createDeviceError(
+        'refused',
+        `One of deviceIds=${deviceIds} is on a Bluetooth input`,
+      );
     }
     for (const [band, level] of changes) {
       await controls.tone.setBand(band, level);

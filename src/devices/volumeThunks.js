@@ -1,7 +1,8 @@
 import { devicePreferencesChanged } from './deviceActions';
+import { createDeviceError } from './deviceErrors';
 import {
   selectDevicePreferences,
-  selectDeviceStatus,
+  selectIsDeviceOn,
   selectVolume,
 } from './deviceSelectors';
 import {
@@ -11,15 +12,28 @@ import {
   writeStatusField,
 } from './statusThunks';
 
+const MAX_LEVEL = 100;
 const TAP_STEP_SIZE = 2;
 
 const selectLimit = (state, deviceId) =>
   selectDevicePreferences(state, deviceId).volumeLimit;
 
+/** Resolves with a fresh reading, or with null if a newer command supersedes it. */
+const readVolume = deviceId => (dispatch, getState, services) =>
+  services.volumeWriter.readAfterCommands(() =>
+    dispatch(readStatusField(deviceId, 'volume')),
+  );
+
 const writeVolume =
-  (deviceId, kind, changes, send) => (dispatch, getState, services) => {
-    const { volume } = selectDeviceStatus(getState(), deviceId);
-    const value = { level: null, isMuted: false, ...volume, ...changes };
+  (deviceId, kind, changes, send) => async (dispatch, getState, services) => {
+    const { deviceId: targetId, level, isMuted } = selectVolume(getState());
+    if (deviceId !== targetId) {
+      throw createDeviceError(
+        'aborted',
+        `deviceId=${deviceId} no longer controls the volume`,
+      );
+    }
+    const value = { level, isMuted, ...changes };
     return dispatch(
       writeStatusField(deviceId, 'volume', value, controls =>
         services.volumeWriter.enqueue(kind, () => send(controls.volume)),
@@ -28,7 +42,7 @@ const writeVolume =
   };
 
 /** Every level reaches a device through here, within its limit. Rejects on failure. */
-export const writeVolumeLevel = (deviceId, level) => (dispatch, getState) => {
+const writeVolumeLevel = (deviceId, level) => (dispatch, getState) => {
   const getLimitedLevel = () =>
     Math.min(Math.max(Math.round(level), 0), selectLimit(getState(), deviceId));
   return dispatch(
@@ -59,14 +73,13 @@ export const setVolume = level => async dispatch =>
  */
 export const stepVolume = direction => (dispatch, getState, services) => {
   async function applyStep(deviceId) {
-    const { level, isMuted } = await dispatch(
-      readStatusField(deviceId, 'volume'),
-    );
-    const { deviceId: currentDeviceId, limit } = selectVolume(getState());
+    const volume = await dispatch(readVolume(deviceId));
     // Some devices report a false level while muted.
-    const isReadingUsable =
-      level !== null && !isMuted && currentDeviceId === deviceId;
-    if (isReadingUsable && (direction < 0 || level < limit)) {
+    if (volume === null || volume.level === null || volume.isMuted) {
+      return;
+    }
+    const { level } = volume;
+    if (direction < 0 || level < selectLimit(getState(), deviceId)) {
       const { stepSize } = requireControls(services, deviceId).volume;
       const step = Math.max(TAP_STEP_SIZE, stepSize ?? 1);
       await dispatch(writeVolumeLevel(deviceId, level + direction * step));
@@ -77,14 +90,14 @@ export const stepVolume = direction => (dispatch, getState, services) => {
   );
 };
 
-/** Lowers the volume to the limit if a fresh reading is above it. */
-const enforceLimit = deviceId => async (dispatch, getState) => {
+/** Lowers the volume to the limit if a fresh reading is above it. Rejects on failure. */
+export const enforceVolumeLimit = deviceId => async (dispatch, getState) => {
   const limit = selectLimit(getState(), deviceId);
-  if (limit === 100) {
+  if (limit === MAX_LEVEL) {
     return;
   }
-  const { level } = await dispatch(readStatusField(deviceId, 'volume'));
-  if (level > limit) {
+  const volume = await dispatch(readVolume(deviceId));
+  if (volume?.level > limit) {
     await dispatch(writeVolumeLevel(deviceId, limit));
   }
 };
@@ -93,7 +106,7 @@ export const setMuted = isMuted => dispatch =>
   dispatch(
     runVolumeCommand(async deviceId => {
       if (!isMuted) {
-        await dispatch(enforceLimit(deviceId));
+        await dispatch(enforceVolumeLimit(deviceId));
       }
       await dispatch(
         writeVolume(deviceId, 'mute', { isMuted }, volume =>
@@ -102,7 +115,7 @@ export const setMuted = isMuted => dispatch =>
       );
       if (!isMuted) {
         // A device that reports level 0 while muted shows its real level only now.
-        await dispatch(enforceLimit(deviceId));
+        await dispatch(enforceVolumeLimit(deviceId));
       }
     }),
   );
@@ -114,9 +127,9 @@ export const setVolumeLimit = volumeLimit => (dispatch, getState) =>
       dispatch(
         devicePreferencesChanged({ deviceId, preferences: { volumeLimit } }),
       );
-      const { isAvailable, isMuted } = selectVolume(getState());
-      if (isAvailable && !isMuted) {
-        await dispatch(enforceLimit(deviceId));
+      const { isMuted } = selectVolume(getState());
+      if (selectIsDeviceOn(getState(), deviceId) && !isMuted) {
+        await dispatch(enforceVolumeLimit(deviceId));
       }
     }),
   );

@@ -11,21 +11,15 @@ import { refreshDeviceStatus } from '../../src/devices/statusThunks';
 import { setVolume } from '../../src/devices/volumeThunks';
 import { createFakeMediaServer } from '../fakes/fakeMediaServer';
 import { createFakeRenderer } from '../fakes/fakeRenderer';
+import { delayNextResponse } from './support/delayNextResponse';
 import {
   advanceTime,
   POLL_MS,
   SCAN_MS,
-  setUpDevices,
+  setUpRenderer,
 } from './support/setUpDevices';
 
-const startApp = setUpDevices();
-
-async function startWithRenderer(options, otherDevices = []) {
-  const renderer = createFakeRenderer({ name: 'Study', ...options });
-  const app = await startApp([renderer, ...otherDevices]);
-  await app.activate(renderer);
-  return { app, renderer };
-}
+const startWithRenderer = setUpRenderer();
 
 const connectServer = serverId => (dispatch, getState, services) =>
   services.deviceRegistry.connectServer(serverId);
@@ -40,13 +34,13 @@ describe('launch', () => {
 
   test('sends no command to another device at the saved address', async () => {
     const { app, renderer } = await startWithRenderer();
-    const stranger = createFakeRenderer({ name: 'Garage' });
+    const otherDevice = createFakeRenderer({ name: 'Garage' });
     await app.relaunch(() => {
       app.network.removeDevice(renderer);
-      app.network.addDevice(stranger, { address: renderer.address });
+      app.network.addDevice(otherDevice, { address: renderer.address });
     });
     await app.run(setVolume(60), SCAN_MS * 2);
-    expect(stranger.getActions('SetVolume')).toEqual([]);
+    expect(otherDevice.getActions('SetVolume')).toEqual([]);
     expect(app.select(selectConnectionStatus)).toBe('unreachable');
   });
 
@@ -91,10 +85,10 @@ describe('regenerated UDN', () => {
     expect(app.select(selectConnectionStatus)).toBe('unreachable');
   });
 
-  test('lists a new twin beside the saved device that still answers', async () => {
+  test('lists a new device of the same name and model beside the saved device that still answers', async () => {
     const { app } = await startWithRenderer();
     app.network.addDevice(
-      createFakeRenderer({ name: 'Study', udn: 'uuid:twin' }),
+      createFakeRenderer({ name: 'Study', udn: 'uuid:second' }),
     );
     await app.run(scanNetwork(), SCAN_MS);
     expect(app.select(selectPickerDevices)).toHaveLength(2);
@@ -145,14 +139,14 @@ describe('outage', () => {
 
   test('notices on return to the app that another device has the address', async () => {
     const { app, renderer } = await startWithRenderer();
-    const stranger = createFakeRenderer({ name: 'Garage' });
+    const otherDevice = createFakeRenderer({ name: 'Garage' });
     app.platform.setAppState('background');
     app.network.removeDevice(renderer);
-    app.network.addDevice(stranger, { address: renderer.address });
+    app.network.addDevice(otherDevice, { address: renderer.address });
     app.platform.setAppState('active');
     await advanceTime(0);
     await app.run(setVolume(60));
-    expect(stranger.getActions('SetVolume')).toEqual([]);
+    expect(otherDevice.getActions('SetVolume')).toEqual([]);
   });
 
   test('reconnects when Wi-Fi returns', async () => {
@@ -167,7 +161,7 @@ describe('outage', () => {
 
   test('connectServer does not scan again for a server that it just missed', async () => {
     const server = createFakeMediaServer();
-    const app = await startApp([server]);
+    const { app } = await startWithRenderer({}, [server]);
     await app.run(scanNetwork(), SCAN_MS);
     await app.relaunch(() => server.setBehavior('offline'));
     await app.run(connectServer(server.udn), SCAN_MS);
@@ -178,7 +172,7 @@ describe('outage', () => {
 
   test('connectServer finds a moved server before the scan ends', async () => {
     const server = createFakeMediaServer();
-    const app = await startApp([server]);
+    const { app } = await startWithRenderer({}, [server]);
     await app.run(scanNetwork(), SCAN_MS);
     await app.relaunch(() => server.restart({ address: '127.0.5.5' }));
     const description = await app.run(connectServer(server.udn), 500);
@@ -187,22 +181,9 @@ describe('outage', () => {
 });
 
 describe('late responses', () => {
-  function delayNextVolumeResponse(renderer) {
-    let isNext = true;
-    renderer.setOptions({
-      transformResponse(response, { actionName }) {
-        if (actionName !== 'GetVolume' || !isNext) {
-          return response;
-        }
-        isNext = false;
-        return new Promise(resolve => setTimeout(resolve, 2000, response));
-      },
-    });
-  }
-
   test('a slow reading does not replace a level set meanwhile', async () => {
     const { app, renderer } = await startWithRenderer({ dropsEvents: true });
-    delayNextVolumeResponse(renderer);
+    delayNextResponse(renderer, 'GetVolume', 2000);
     app.dispatch(refreshDeviceStatus());
     await app.run(setVolume(12), 2500);
     expect(app.select(selectVolume).level).toBe(12);
@@ -211,7 +192,7 @@ describe('late responses', () => {
   test('a slow reading does not reach the next device', async () => {
     const other = createFakeRenderer({ name: 'Kitchen', volume: 8 });
     const { app, renderer } = await startWithRenderer({}, [other]);
-    delayNextVolumeResponse(renderer);
+    delayNextResponse(renderer, 'GetVolume', 2000);
     app.dispatch(refreshDeviceStatus());
     await app.run(activateDevice(other.udn), 2500);
     expect(app.select(selectVolume).level).toBe(8);

@@ -1,3 +1,4 @@
+import { answerAmplifierPrompt } from '../../src/devices/amplifier/amplifierThunks';
 import {
   selectAmplifierPrompt,
   selectConnectionStatus,
@@ -5,10 +6,7 @@ import {
 } from '../../src/devices/deviceSelectors';
 import { activateDevice } from '../../src/devices/deviceThunks';
 import { PHONE_DEVICE_ID } from '../../src/devices/phoneDevice';
-import {
-  answerAmplifierPrompt,
-  prepareForPlayback,
-} from '../../src/devices/prepareForPlayback';
+import { prepareForPlayback } from '../../src/devices/prepareForPlayback';
 import { pairAmplifier } from '../../src/devices/settingsThunks';
 import { selectTone } from '../../src/devices/toneSelectors';
 import { setToneLevels } from '../../src/devices/toneThunks';
@@ -54,6 +52,22 @@ test('the amplifier is connected again at launch', async () => {
     isAvailable: true,
     level: 20,
   });
+});
+
+test('no tone is sent when the player went to Bluetooth since the last poll', async () => {
+  const { app, player, amplifier } = await startPaired();
+  player.setPower('on');
+  player.selectInput('bluetooth');
+  await app.run(setToneLevels({ bass: 4 }));
+  expect(amplifier.audio.bass).toBe(0);
+});
+
+test('an unreachable player disables the controls of its amplifier', async () => {
+  const { app, player } = await startPaired();
+  player.setBehavior('offline');
+  await advanceTime(4 * POLL_MS);
+  expect(app.select(selectVolume).isAvailable).toBe(false);
+  expect(app.select(selectTone).lockReason).toBe('unreachable');
 });
 
 describe('a missing amplifier', () => {
@@ -126,6 +140,55 @@ describe('an amplifier above its limit', () => {
       expect(amplifier.audio.volume).toBe(volume);
     },
   );
+
+  test('is not raised to the limit after its knob was turned down', async () => {
+    const { app, amplifier } = await pressPlayAtVolume(80);
+    amplifier.updateAudio({ volume: 10 });
+    await app.run(answerAmplifierPrompt('lower'));
+    expect(amplifier.audio.volume).toBe(10);
+  });
+
+  test('is not asked about again at the accepted level', async () => {
+    const { app } = await pressPlayAtVolume(80);
+    await app.run(answerAmplifierPrompt('keep'));
+    app.dispatch(preparePlay());
+    await advanceTime(100);
+    expect(app.select(selectAmplifierPrompt)).toBeNull();
+  });
+
+  test.each([
+    ['at a higher level', amplifier => amplifier.updateAudio({ volume: 90 })],
+    ['after standby', amplifier => amplifier.setPower('standby')],
+  ])('is asked about again %s', async (title, changeAmplifier) => {
+    const { app, amplifier } = await pressPlayAtVolume(80);
+    await app.run(answerAmplifierPrompt('keep'));
+    changeAmplifier(amplifier);
+    app.dispatch(preparePlay());
+    await advanceTime(100);
+    expect(app.select(selectAmplifierPrompt)).not.toBeNull();
+  });
+
+  test('is asked about if it wakes at a higher level than it reported', async () => {
+    const { app, amplifier } = await startPaired();
+    await app.run(setVolumeLimit(50));
+    amplifier.setPower('standby');
+    amplifier.overrideAction('main/setPower', { delayMs: 500 });
+    app.dispatch(preparePlay());
+    await advanceTime(100);
+    amplifier.updateAudio({ volume: 80 });
+    await advanceTime(1000);
+    expect(app.select(selectAmplifierPrompt)).toMatchObject({ level: 80 });
+  });
+
+  test('is not asked about if the device changed during the reading', async () => {
+    const { app, amplifier } = await startPaired();
+    await app.run(setVolumeLimit(50));
+    amplifier.updateAudio({ volume: 80 });
+    amplifier.overrideAction('main/getStatus', { delayMs: 500 });
+    app.dispatch(preparePlay());
+    await app.run(activateDevice(PHONE_DEVICE_ID), 2000);
+    expect(app.select(selectAmplifierPrompt)).toBeNull();
+  });
 
   test('does not play if it cannot be turned down', async () => {
     const { app, amplifier, isReady } = await pressPlayAtVolume(80);

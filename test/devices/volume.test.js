@@ -7,16 +7,9 @@ import {
   stepVolume,
 } from '../../src/devices/volumeThunks';
 import { createFakeRenderer } from '../fakes/fakeRenderer';
-import { advanceTime, POLL_MS, setUpDevices } from './support/setUpDevices';
+import { advanceTime, POLL_MS, setUpRenderer } from './support/setUpDevices';
 
-const startApp = setUpDevices();
-
-async function startWithRenderer(options, otherDevices = []) {
-  const renderer = createFakeRenderer({ volume: 30, ...options });
-  const app = await startApp([renderer, ...otherDevices]);
-  await app.activate(renderer);
-  return { app, renderer };
-}
+const startWithRenderer = setUpRenderer();
 
 const getSentLevels = renderer =>
   renderer
@@ -179,7 +172,7 @@ describe('readings', () => {
     await app.run(setVolume(50));
     expect(app.select(selectVolume).level).toBe(30);
     expect(app.getMessageTexts()).toEqual([
-      'Renderer reported an error. Try again.',
+      'Study reported an error. Try again.',
     ]);
   });
 

@@ -3,7 +3,7 @@ import Volume1 from 'lucide-react-native/icons/volume-1';
 import X from 'lucide-react-native/icons/x';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectAmplifierPrompt } from '../../devices/deviceSelectors';
-import { answerAmplifierPrompt } from '../../devices/prepareForPlayback';
+import { answerAmplifierPrompt } from '../../devices/amplifier/amplifierThunks';
 import { BottomSheet } from '../sheets/BottomSheet';
 import { SheetRow } from '../sheets/SheetRow';
 import { Text } from '../ui/Text';

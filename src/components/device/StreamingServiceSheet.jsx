@@ -5,7 +5,7 @@ import {
   selectActiveDevice,
   selectActiveDeviceStatus,
 } from '../../devices/deviceSelectors';
-import { openStreamingApp } from '../../devices/settingsThunks';
+import { openStreamingApp } from '../../devices/linkingThunks';
 import { BottomSheet, SheetSection } from '../sheets/BottomSheet';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';

@@ -1,6 +1,4 @@
-import { createDeviceControls } from '../../drivers/createDeviceControls';
 import { createSingleFlight } from '../../lib/createSingleFlight';
-import { showMessage } from '../../messages/messagesSlice';
 import { describeControls, hasCapability } from '../capabilities';
 import {
   deviceConnected,
@@ -9,33 +7,30 @@ import {
   deviceStatusChanged,
   mediaServerDescribed,
   mediaServerStatusChanged,
-  recordEvicted,
 } from '../deviceActions';
 import {
-  selectActiveDeviceId,
   selectDeviceById,
   selectDeviceStatus,
   selectMediaServerById,
-  selectPairedAmplifier,
 } from '../deviceSelectors';
+import { createConnection } from './createConnection';
 import {
   createDeviceRecord,
   createServerRecord,
-  MAX_DEVICE_COUNT,
   selectRecordById,
   selectRecords,
 } from './deviceRecords';
+import { reserveRecord, updateRecordName } from './recordThunks';
 
 // Without this pause, each track of an offline server would wait for a scan.
 const SERVER_RESCAN_INTERVAL_MS = 30000;
-const LIMIT_MESSAGE = `Faceplate lists up to ${MAX_DEVICE_COUNT} devices. Some on this network are left out.`;
 
 /**
  * Holds the description and controls of each device and media server whose UDN
  * has been checked at its current address. Nothing else can receive a command.
  */
 export function createDeviceRegistry({ dispatch, getState, services }) {
-  /** `{description, controls, whenReady}` by ID. */
+  /** By ID: the result of createConnection, with `{controls, whenReady, isRetryNeeded}`. */
   const connections = new Map();
   const nextScanAtMsById = new Map();
   const runOnce = createSingleFlight();
@@ -60,46 +55,24 @@ export function createDeviceRegistry({ dispatch, getState, services }) {
     }
   }
 
+  /** Delays the next command to `id` until its UDN was read at its address. */
+  function requireIdentityCheck(id) {
+    connections.get(id)?.requireIdentityCheck();
+  }
+
   /** Withdraws the description and controls of `id` until it answers again. */
   function disconnect(id) {
+    // A running task may still hold the controls.
+    requireIdentityCheck(id);
     connections.delete(id);
     setServerOnline(id, false);
     markUnreachable(id);
   }
 
-  /** At the limit, evicts the longest unseen record. False if none can go. */
-  function reserveRecord(id) {
-    const state = getState();
-    const ids = new Set([
-      ...selectRecords(state).map(record => record.id),
-      ...connections.keys(),
-    ]);
-    if (ids.has(id) || ids.size < MAX_DEVICE_COUNT) {
-      return true;
-    }
-    const retainedIds = new Set([
-      ...connections.keys(),
-      selectActiveDeviceId(state),
-      selectPairedAmplifier(state)?.id,
-    ]);
-    const [oldest] = selectRecords(state)
-      .filter(record => !retainedIds.has(record.id))
-      .sort((first, second) => first.lastSeen - second.lastSeen);
-    dispatch(
-      oldest
-        ? recordEvicted({ id: oldest.id })
-        : showMessage({ text: LIMIT_MESSAGE }),
-    );
-    return Boolean(oldest);
-  }
-
   async function loadControls(id, connection, description, siblings) {
-    const result = await createDeviceControls({
-      description: connection.description,
-      relatedDescriptions: siblings.filter(other => other !== description),
-      upnpClient: services.upnpClient,
-      http: services.platform.http,
-    }).catch(() => null);
+    const result = await connection
+      .createControls(siblings.filter(other => other !== description))
+      .catch(() => null);
     if (connections.get(id) !== connection) {
       return;
     }
@@ -137,13 +110,19 @@ export function createDeviceRegistry({ dispatch, getState, services }) {
       existing?.description.descriptionUrl === description.descriptionUrl &&
       !existing.isRetryNeeded
     ) {
+      dispatch(updateRecordName(id, description));
       return existing.whenReady;
     }
-    if (!reserveRecord(id)) {
+    if (!dispatch(reserveRecord(id, [...connections.keys()]))) {
       return undefined;
     }
-    // Tracks take their serverId from `udn`, which must outlive a regenerated UDN.
-    const connection = { description: { ...description, udn: id } };
+    const connection = createConnection({
+      id,
+      description,
+      services,
+      onAddressReused: () =>
+        connections.get(id) === connection && disconnect(id),
+    });
     connections.set(id, connection);
     connection.whenReady = loadControls(id, connection, description, siblings);
     if (description.role === 'server') {
@@ -182,7 +161,7 @@ export function createDeviceRegistry({ dispatch, getState, services }) {
     });
   }
 
-  /** Resolves with the controls of a device or server, or null if it is silent. */
+  /** Resolves with the controls of a device or server, or null if it is offline. */
   async function connectDevice(id) {
     if (!connections.has(id) || connections.get(id).isRetryNeeded) {
       await verifyAddress(id);
@@ -223,6 +202,9 @@ export function createDeviceRegistry({ dispatch, getState, services }) {
     verifyAddress,
     connectDevice,
     connectServer,
+    requireIdentityCheck,
+    requireAllIdentityChecks: () =>
+      [...connections.keys()].forEach(requireIdentityCheck),
     disconnect,
     /** Marks a server offline after a request to it got no answer. */
     reportServerFailure: disconnect,

@@ -1,8 +1,6 @@
 import { parseHttpUrl } from '../../lib/url';
 import { getCapabilities } from '../capabilities';
 
-export const MAX_DEVICE_COUNT = 256;
-
 function createRecord(id, description) {
   return {
     id,

@@ -11,19 +11,18 @@ import {
 
 /**
  * Mirrors the platform's network and app state into the store, and rescans when
- * either makes the known addresses doubtful. Returns a stop function.
+ * either makes the known addresses uncertain. Returns a stop function.
  */
 export function startEnvironmentMonitor(context) {
   const { dispatch, getState, services, startListening } = context;
   const { platform, scanner, deviceRegistry } = services;
   let isInitialStateNeeded = true;
 
-  // Before a device is chosen, the picker starts the first scan.
-  function scanIfSetUp() {
-    if (selectActiveDeviceId(getState()) !== null) {
-      scanner.scan();
-    }
-  }
+  // Before a device is chosen, the picker starts the first scan. After a denial,
+  // the user may be returning from the system settings.
+  const isScanNeeded = () =>
+    selectActiveDeviceId(getState()) !== null ||
+    selectScanStatus(getState()) === 'denied';
 
   startListening({
     actionCreator: networkStateChanged,
@@ -55,19 +54,17 @@ export function startEnvironmentMonitor(context) {
   });
 
   const unsubscribeAppState = platform.appState.subscribe(appState => {
+    // Addresses may be reassigned while the app is suspended.
+    deviceRegistry.requireAllIdentityChecks();
     dispatch(appStateChanged({ appState }));
-    if (appState !== 'active') {
-      return;
-    }
-    if (selectScanStatus(getState()) === 'denied') {
-      // The user may be returning from the system settings.
+    if (appState === 'active' && isScanNeeded()) {
       scanner.scan();
-    } else {
-      scanIfSetUp();
     }
   });
   dispatch(appStateChanged({ appState: platform.appState.getCurrent() }));
-  scanIfSetUp();
+  if (isScanNeeded()) {
+    scanner.scan();
+  }
 
   return () => {
     isInitialStateNeeded = false;

@@ -2,20 +2,25 @@ import {
   hasSameNameAndModel,
   selectRecords,
 } from '../connection/deviceRecords';
+import { PHONE_DEVICE_ID } from '../phoneDevice';
+
+// A UDN becomes a key in the state, beside the phone's ID.
+const isReservedKey = udn => udn === PHONE_DEVICE_ID || udn in Object.prototype;
 
 /**
  * Reads the description URLs of one scan and registers what they describe.
  *
  * Some devices regenerate their UDN. An unknown UDN with the name and model of
- * a known device is therefore held until `finish`, and takes over that device's
- * ID only if the device stayed silent and the match is unique on both sides.
+ * a known device is therefore deferred until `finish`, and takes over that
+ * device's ID only if the device does not answer and the match is unique on both sides.
  */
 export function createScanSession({ getState, services, signal, onRegister }) {
   const { deviceRegistry, upnpClient } = services;
   const readsByUrl = new Map();
+  const requestedUrls = new Set();
   const answeredUdns = new Set();
   const registrationsById = new Map();
-  const heldEntries = [];
+  const deferredEntries = [];
   const abortControllers = [];
   signal?.addEventListener('abort', () =>
     abortControllers.forEach(abortController => abortController.abort()),
@@ -29,7 +34,7 @@ export function createScanSession({ getState, services, signal, onRegister }) {
     onRegister?.();
   }
 
-  function findSilentMatches(description) {
+  function findUnansweredMatches(description) {
     return selectRecords(getState()).filter(
       record =>
         !answeredUdns.has(record.udn) &&
@@ -40,7 +45,8 @@ export function createScanSession({ getState, services, signal, onRegister }) {
   function acceptDescriptions(siblings) {
     // A device with two network interfaces answers twice; the first one wins.
     const descriptions = siblings.filter(
-      ({ role, udn }) => role !== 'neither' && !answeredUdns.has(udn),
+      ({ role, udn }) =>
+        role !== 'neither' && !isReservedKey(udn) && !answeredUdns.has(udn),
     );
     descriptions.forEach(({ udn }) => answeredUdns.add(udn));
     for (const description of descriptions) {
@@ -48,8 +54,8 @@ export function createScanSession({ getState, services, signal, onRegister }) {
       const record = selectRecords(getState()).find(
         ({ id, udn }) => udn === description.udn || id === description.udn,
       );
-      if (!record && findSilentMatches(description).length > 0) {
-        heldEntries.push(entry);
+      if (!record && findUnansweredMatches(description).length > 0) {
+        deferredEntries.push(entry);
       } else {
         registerEntry(record?.id ?? description.udn, entry);
       }
@@ -71,6 +77,7 @@ export function createScanSession({ getState, services, signal, onRegister }) {
   function readLocation(url) {
     if (!readsByUrl.has(url)) {
       const read = requestDescriptions(url);
+      requestedUrls.add(url);
       readsByUrl.set(url, read);
       // A device that is still starting up may answer a later search.
       read.catch(() => readsByUrl.delete(url));
@@ -78,21 +85,30 @@ export function createScanSession({ getState, services, signal, onRegister }) {
     return readsByUrl.get(url);
   }
 
-  function registerHeldEntry(entry) {
+  function registerDeferredEntry(entry) {
     const { description } = entry;
-    const records = findSilentMatches(description);
-    const rivals = heldEntries.filter(other =>
+    const records = findUnansweredMatches(description);
+    const sameNameEntries = deferredEntries.filter(other =>
       hasSameNameAndModel(other.description, description),
     );
-    const isUnique = records.length === 1 && rivals.length === 1;
+    const isUnique = records.length === 1 && sameNameEntries.length === 1;
     registerEntry(isUnique ? records[0].id : description.udn, entry);
   }
+
+  /** Reads the last address of each known device that a deferred entry resembles. */
+  const readMatchingLocations = () =>
+    deferredEntries
+      .flatMap(({ description }) => findUnansweredMatches(description))
+      .map(({ descriptionUrl }) => descriptionUrl)
+      .filter(url => !requestedUrls.has(url))
+      .map(readLocation);
 
   /** Waits for the pending reads and resolves with the registered IDs. */
   async function finish() {
     await Promise.allSettled([...readsByUrl.values()]);
+    await Promise.allSettled(readMatchingLocations());
     if (!signal?.aborted) {
-      heldEntries.forEach(registerHeldEntry);
+      deferredEntries.forEach(registerDeferredEntry);
     }
     await Promise.all([...registrationsById.values()]);
     return [...registrationsById.keys()];

@@ -22,13 +22,13 @@ export function createScanner({ dispatch, getState, services }) {
         () => true,
         () => false,
       );
-    const isGone =
+    const isMissing =
       !signal.aborted &&
       !session.hasAnswered(record.udn) &&
       deviceRegistry.getDescription(record.id) === previousDescription;
-    // Silence of the active device is left to its polls, which tolerate two.
+    // The active device is left to its polls, which tolerate two failures.
     const isActive = record.id === selectActiveDeviceId(getState());
-    if (isGone && (isAddressInUse || !isActive)) {
+    if (isMissing && (isAddressInUse || !isActive)) {
       deviceRegistry.disconnect(record.id);
     }
   }
@@ -69,6 +69,7 @@ export function createScanner({ dispatch, getState, services }) {
     // The system prompts only once, and the user can change the answer later.
     const permission = await platform.network.requestLocalNetworkPermission();
     if (permission === 'denied') {
+      services.deviceRegistry.disconnectAll();
       return 'denied';
     }
     if (!signal.aborted) {

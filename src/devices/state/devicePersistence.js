@@ -1,6 +1,10 @@
+import { createChangePredicate } from '../../lib/createChangePredicate';
 import {
   ACTIVE_DEVICE_SETTING,
   DEVICE_PREFERENCES_SETTING,
+  isValidDevice,
+  isValidPreferences,
+  isValidRecord,
   KNOWN_DEVICES_SETTING,
   KNOWN_SERVERS_SETTING,
 } from '../../storage/deviceSettings';
@@ -28,9 +32,17 @@ const STORED_STATE = [
   },
 ];
 
-/** Loads the known devices and servers, the active device and preferences. */
+/**
+ * Loads the known devices and servers, the active device and preferences. A
+ * corrupt entry is discarded without affecting the others.
+ */
 export function restoreDevices({ dispatch, services: { settingsStorage } }) {
-  const devices = settingsStorage.read(KNOWN_DEVICES_SETTING);
+  const devices = settingsStorage
+    .read(KNOWN_DEVICES_SETTING)
+    .filter(isValidDevice);
+  const preferenceEntries = Object.entries(
+    settingsStorage.read(DEVICE_PREFERENCES_SETTING),
+  ).filter(([, preferences]) => isValidPreferences(preferences));
   const savedId = settingsStorage.read(ACTIVE_DEVICE_SETTING);
   const isKnown =
     savedId === PHONE_DEVICE_ID || devices.some(({ id }) => id === savedId);
@@ -38,8 +50,10 @@ export function restoreDevices({ dispatch, services: { settingsStorage } }) {
     devicesRestored({
       devices,
       activeDeviceId: isKnown ? savedId : null,
-      mediaServers: settingsStorage.read(KNOWN_SERVERS_SETTING),
-      preferencesById: settingsStorage.read(DEVICE_PREFERENCES_SETTING),
+      mediaServers: settingsStorage
+        .read(KNOWN_SERVERS_SETTING)
+        .filter(isValidRecord),
+      preferencesById: Object.fromEntries(preferenceEntries),
     }),
   );
 }
@@ -48,8 +62,7 @@ export function restoreDevices({ dispatch, services: { settingsStorage } }) {
 export function startPersistence({ getState, services, startListening }) {
   for (const { setting, select, serialize = value => value } of STORED_STATE) {
     startListening({
-      predicate: (action, state, previousState) =>
-        select(state) !== select(previousState),
+      predicate: createChangePredicate(select),
       effect: () =>
         services.settingsStorage.write(setting, serialize(select(getState()))),
     });

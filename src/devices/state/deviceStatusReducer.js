@@ -3,9 +3,10 @@ import {
   deviceConnected,
   deviceDisconnected,
   deviceStatusChanged,
+  isRecordDeleted,
   pollFailed,
   pollSucceeded,
-  recordEvicted,
+  volumeInvalidated,
 } from '../deviceActions';
 
 /** What a device last reported. Null means not read yet. */
@@ -53,6 +54,11 @@ export const deviceStatusReducer = createReducer({}, builder =>
     .addCase(deviceStatusChanged, (state, { payload: { deviceId, changes } }) =>
       updateStatus(state, deviceId, changes),
     )
+    .addCase(volumeInvalidated, (state, { payload: { deviceId } }) => {
+      if (state[deviceId]?.volume) {
+        state[deviceId].volume.isStale = true;
+      }
+    })
     .addCase(pollSucceeded, (state, { payload: { deviceId } }) =>
       updateStatus(state, deviceId, { failedPollCount: 0 }),
     )
@@ -61,7 +67,7 @@ export const deviceStatusReducer = createReducer({}, builder =>
         failedPollCount: (state[deviceId]?.failedPollCount ?? 0) + 1,
       }),
     )
-    .addCase(recordEvicted, (state, { payload: { id } }) => {
+    .addMatcher(isRecordDeleted, (state, { payload: { id } }) => {
       delete state[id];
     }),
 );

@@ -3,10 +3,11 @@ import {
   activeDeviceChanged,
   amplifierPromptChanged,
   deviceDescribed,
+  deviceForgotten,
   devicePreferencesChanged,
   deviceRenamed,
   devicesRestored,
-  recordEvicted,
+  isRecordDeleted,
   scanStatusChanged,
 } from '../deviceActions';
 
@@ -46,10 +47,18 @@ export const devicesReducer = createReducer(initialState, builder =>
       state.byId[device.id] = device;
     })
     .addCase(deviceRenamed, (state, { payload: { deviceId, name } }) => {
-      state.byId[deviceId].name = name;
+      if (state.byId[deviceId]) {
+        state.byId[deviceId].name = name;
+      }
     })
-    .addCase(recordEvicted, (state, { payload: { id } }) => {
-      delete state.byId[id];
+    .addCase(deviceForgotten, ({ preferencesById }, { payload: { id } }) => {
+      delete preferencesById[id];
+      for (const preferences of Object.values(preferencesById)) {
+        if (preferences.pairedAmpId === id) {
+          preferences.pairedAmpId = null;
+          preferences.pairedAmpInputId = null;
+        }
+      }
     })
     .addCase(activeDeviceChanged, (state, { payload: { deviceId } }) => {
       state.activeDeviceId = deviceId;
@@ -65,5 +74,8 @@ export const devicesReducer = createReducer(initialState, builder =>
     })
     .addCase(amplifierPromptChanged, (state, { payload }) => {
       state.amplifierPrompt = payload;
+    })
+    .addMatcher(isRecordDeleted, (state, { payload: { id } }) => {
+      delete state.byId[id];
     }),
 );

@@ -3,7 +3,7 @@ import {
   devicesRestored,
   mediaServerDescribed,
   mediaServerStatusChanged,
-  recordEvicted,
+  isRecordDeleted,
 } from '../deviceActions';
 
 /**
@@ -26,7 +26,7 @@ export const mediaServersReducer = createReducer({}, builder =>
         state[payload.serverId].online = payload.online;
       }
     })
-    .addCase(recordEvicted, (state, { payload: { id } }) => {
+    .addMatcher(isRecordDeleted, (state, { payload: { id } }) => {
       delete state[id];
     }),
 );

@@ -19,7 +19,7 @@ import { activateDevice } from '../../devices/deviceThunks';
 import { scanNetwork } from '../../devices/discoveryThunks';
 import { PHONE_DEVICE } from '../../devices/phoneDevice';
 import { selectReachableDevices } from '../../devices/pickerSelectors';
-import { openSystemSettings } from '../../devices/settingsThunks';
+import { openSystemSettings } from '../../devices/linkingThunks';
 import {
   selectCurrentEntry,
   selectIsQueueSuspended,

@@ -9,9 +9,9 @@ import { CardRow } from '../../components/ui/CardRow';
 import { Icon } from '../../components/ui/Icon';
 import { StatusDot } from '../../components/ui/StatusDot';
 import { Text } from '../../components/ui/Text';
+import { openStreamingApp } from '../../devices/linkingThunks';
 import {
   changeDeviceSetting,
-  openStreamingApp,
   renameDevice,
 } from '../../devices/settingsThunks';
 import { InputNamesSheet } from './InputNamesSheet';

@@ -3,6 +3,7 @@ import { activateDevice } from '../../../src/devices/deviceThunks';
 import { addDeviceByUrl } from '../../../src/devices/discoveryThunks';
 import { selectMessages } from '../../../src/messages/messagesSlice';
 import { createStore } from '../../../src/store/createStore';
+import { createFakeRenderer } from '../../fakes/fakeRenderer';
 import { createEquipmentPlatform } from './createEquipmentPlatform';
 
 export const SCAN_MS = 10000;
@@ -64,5 +65,23 @@ export function setUpDevices() {
     app.store.start();
     await advanceTime(0);
     return app;
+  };
+}
+
+/**
+ * Like `setUpDevices`. Returns `startWithRenderer(options, otherDevices)`, which
+ * activates a plain renderer named Study at volume 30.
+ */
+export function setUpRenderer() {
+  const startApp = setUpDevices();
+  return async function startWithRenderer(options, otherDevices = []) {
+    const renderer = createFakeRenderer({
+      name: 'Study',
+      volume: 30,
+      ...options,
+    });
+    const app = await startApp([renderer, ...otherDevices]);
+    await app.activate(renderer);
+    return { app, renderer };
   };
 }
