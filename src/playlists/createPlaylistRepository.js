@@ -6,7 +6,8 @@ import { PlaylistModel } from './database/PlaylistModel';
 import * as queries from './database/playlistQueries';
 import * as writes from './database/playlistWrites';
 import { schema } from './database/schema';
-import { PlaylistRuleError } from './playlistRules';
+import { updateSnapshots } from './database/updateSnapshots';
+import { PlaylistError } from './PlaylistError';
 
 /**
  * Stores playlists in `platformDatabase`, which opens on the first call. Calls
@@ -33,7 +34,7 @@ export function createPlaylistRepository(platformDatabase) {
     } catch (error) {
       // SQLite rolls a failed batch back, but the cached models keep its
       // values and would store them with their next update.
-      if (!(error instanceof PlaylistRuleError)) {
+      if (!(error instanceof PlaylistError)) {
         database = null;
       }
       throw error;
@@ -55,7 +56,7 @@ export function createPlaylistRepository(platformDatabase) {
     insertEntries: bindWrite(writes.insertEntries),
     moveEntry: bindWrite(writes.moveEntry),
     removeEntry: bindWrite(writes.removeEntry),
-    updateSnapshots: bindWrite(writes.updateSnapshots),
+    updateSnapshots: bindWrite(updateSnapshots),
 
     /** Keeps the current file under another name and starts an empty one. */
     archiveDatabase: () =>

@@ -16,14 +16,22 @@ import { refreshPlaylists } from './playlistThunks';
 
 export const FIRST_PAGE_ENTRY_COUNT = 50;
 
+const selectEditCount = (state, playlistId) =>
+  selectPlaylistContents(state, playlistId).editCount;
+
 /** Loads the entries of an open playlist; the first `limit` when given. */
 export function loadEntries(playlistId, limit) {
   return async (dispatch, getState, { playlistRepository }) => {
+    const editCount = selectEditCount(getState(), playlistId);
     try {
       const entries = await playlistRepository.listEntries({
         playlistId,
         limit,
       });
+      if (editCount !== selectEditCount(getState(), playlistId)) {
+        // The edit is stored after this read, so `entries` are out of date.
+        return await dispatch(loadEntries(playlistId, limit));
+      }
       const status = entries.length === limit ? 'loading' : 'ready';
       dispatch(entriesLoaded({ playlistId, entries, status }));
       return status;
@@ -36,8 +44,11 @@ export function loadEntries(playlistId, limit) {
 
 /** Loads the first screenful of entries, then the rest. */
 export function openPlaylist(playlistId) {
-  return async dispatch => {
+  return async (dispatch, getState) => {
     dispatch(playlistOpened(playlistId));
+    if (selectPlaylistContents(getState(), playlistId).status === 'ready') {
+      return;
+    }
     const status = await dispatch(
       loadEntries(playlistId, FIRST_PAGE_ENTRY_COUNT),
     );
@@ -55,14 +66,17 @@ function revertChange(playlistId, error) {
   };
 }
 
-function insertEntries({ playlistId, entries, index }) {
+function insertEntries(request) {
+  const { playlistId } = request;
   return async (dispatch, getState, { playlistRepository }) => {
-    const insertion = await playlistRepository.insertEntries({
-      playlistId,
-      entries,
-      index,
-    });
-    dispatch(entriesInserted({ playlistId, ...insertion }));
+    const editCount = selectEditCount(getState(), playlistId);
+    const insertion = await playlistRepository.insertEntries(request);
+    // After an edit meanwhile, `insertion.index` no longer fits the shown order.
+    await dispatch(
+      editCount === selectEditCount(getState(), playlistId)
+        ? entriesInserted({ playlistId, ...insertion })
+        : loadEntries(playlistId),
+    );
     await dispatch(refreshPlaylists([playlistId]));
   };
 }
@@ -103,14 +117,9 @@ export function addTracksToPlaylist({ playlistId, tracks }) {
 
 export function movePlaylistEntry({ playlistId, entryId, toIndex }) {
   return async (dispatch, getState, { playlistRepository }) => {
-    const { status } = selectPlaylistContents(getState(), playlistId);
     dispatch(entryMoved({ playlistId, entryId, toIndex }));
     try {
       await playlistRepository.moveEntry({ entryId, toIndex });
-      if (status === 'loading') {
-        // The load that was already running has listed the previous order.
-        await dispatch(loadEntries(playlistId));
-      }
       await dispatch(refreshPlaylists([playlistId]));
     } catch (error) {
       await dispatch(revertChange(playlistId, error));
@@ -118,13 +127,15 @@ export function movePlaylistEntry({ playlistId, entryId, toIndex }) {
   };
 }
 
-function restoreEntry({ playlistId, index, entry }) {
+function restoreEntry({ playlistId, entry, ...location }) {
   return async (dispatch, getState) => {
     if (!selectPlaylistById(getState(), playlistId)) {
       return;
     }
     try {
-      await dispatch(insertEntries({ playlistId, index, entries: [entry] }));
+      await dispatch(
+        insertEntries({ playlistId, entries: [entry], ...location }),
+      );
     } catch (error) {
       await dispatch(revertChange(playlistId, error));
     }
@@ -140,8 +151,6 @@ export function removePlaylistEntry({ playlistId, entryId }) {
       if (!removal) {
         return;
       }
-      // A load that was already running has listed the entry again.
-      dispatch(entryRemoved({ playlistId, entryId }));
       await dispatch(refreshPlaylists([playlistId]));
       const reduxAction = restoreEntry({ playlistId, ...removal });
       dispatch(

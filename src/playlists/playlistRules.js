@@ -1,18 +1,9 @@
 import { isResolvable } from '../library/resolution/resolveTrack';
+import { PlaylistError } from './PlaylistError';
 
 export const MAX_NAME_LENGTH = 60;
 export const MAX_TRACK_COUNT = 20000;
 export const UNSAVABLE_SOURCE_TEXT = 'USB and CD tracks can’t go in playlists.';
-
-/** A change that a playlist rule rejects. `userMessage` explains the rule. */
-export class PlaylistRuleError extends Error {
-  constructor(code, message, userMessage) {
-    super(message);
-    this.name = 'PlaylistRuleError';
-    this.code = code;
-    this.userMessage = userMessage;
-  }
-}
 
 /** Returns the user's sentence for why `object` cannot be saved, or null. */
 export function getExclusionReason(object) {
@@ -32,6 +23,21 @@ export function canSaveInPlaylist(object) {
 export function describeExclusions(objects) {
   const reasons = new Set(objects.map(getExclusionReason).filter(Boolean));
   return [...reasons].join(' ') || null;
+}
+
+/**
+ * Equal for two snapshots of one recording. It leaves out the object ID and the
+ * URI, which differ between the views of a server and change with a rescan.
+ */
+export function getRecordingKey(track) {
+  return JSON.stringify([
+    track.serverId,
+    track.title,
+    track.artist,
+    track.album,
+    track.trackNumber,
+    track.sizeBytes,
+  ]);
 }
 
 export function normalizeName(name) {
@@ -63,7 +69,7 @@ export function validateName(name) {
 export function assertValidName(name) {
   const userMessage = validateName(name);
   if (userMessage) {
-    throw new PlaylistRuleError(
+    throw new PlaylistError(
       'invalidName',
       `name must have 1 to ${MAX_NAME_LENGTH} characters`,
       userMessage,
@@ -74,7 +80,7 @@ export function assertValidName(name) {
 export function assertTracksFit(tracks, currentTrackCount) {
   const unsavableTrack = tracks.find(track => !canSaveInPlaylist(track));
   if (unsavableTrack) {
-    throw new PlaylistRuleError(
+    throw new PlaylistError(
       'unsavableSource',
       `sourceType=${unsavableTrack.sourceType} cannot be saved in a playlist`,
       getExclusionReason(unsavableTrack),
@@ -82,7 +88,7 @@ export function assertTracksFit(tracks, currentTrackCount) {
   }
   const trackCount = currentTrackCount + tracks.length;
   if (trackCount > MAX_TRACK_COUNT) {
-    throw new PlaylistRuleError(
+    throw new PlaylistError(
       'tooManyTracks',
       `trackCount=${trackCount} exceeds ${MAX_TRACK_COUNT}`,
       'A playlist holds up to 20,000 tracks. Nothing was added.',

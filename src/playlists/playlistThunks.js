@@ -46,14 +46,21 @@ export function archiveUnreadablePlaylists() {
   };
 }
 
+/** Stores `drafts` in one transaction and resolves with their IDs, or rejects. */
+export function saveDrafts(drafts) {
+  return async (dispatch, getState, { playlistRepository }) => {
+    const playlistIds = await playlistRepository.createPlaylists({ drafts });
+    await dispatch(refreshPlaylists(playlistIds));
+    return playlistIds;
+  };
+}
+
 /** Resolves with `{playlistId}`, or with `{errorText}` for the form. */
 export function createPlaylist({ name, tracks = [] }) {
-  return async (dispatch, getState, { playlistRepository }) => {
+  return async dispatch => {
     try {
-      const [playlistId] = await playlistRepository.createPlaylists({
-        drafts: [{ name, entries: tracks.map(track => ({ track })) }],
-      });
-      await dispatch(refreshPlaylists([playlistId]));
+      const entries = tracks.map(track => ({ track }));
+      const [playlistId] = await dispatch(saveDrafts([{ name, entries }]));
       return { playlistId };
     } catch (error) {
       return { errorText: describePlaylistError(error) };

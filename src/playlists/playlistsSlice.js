@@ -9,6 +9,13 @@ function updateEntries(state, playlistId, update) {
   }
 }
 
+function editEntries(state, playlistId, update) {
+  if (state.contentsById[playlistId]) {
+    state.contentsById[playlistId].editCount += 1;
+    updateEntries(state, playlistId, update);
+  }
+}
+
 function addPlaylists(state, playlists) {
   for (const playlist of playlists) {
     state.playlistsById[playlist.id] = playlist;
@@ -22,8 +29,9 @@ const playlistsSlice = createSlice({
     status: 'loading',
     playlistsById: {},
     /**
-     * `{entries, status: 'loading'|'ready'|'failed', screenCount}` of each
-     * playlist that is open, which it can be in several routes of the stack.
+     * `{entries, status: 'loading'|'ready'|'failed', screenCount, editCount}`
+     * of each playlist that is open, which it can be in several routes of the
+     * stack. `editCount` counts the edits that were shown before being stored.
      */
     contentsById: {},
   },
@@ -47,6 +55,7 @@ const playlistsSlice = createSlice({
         entries: [],
         status: 'loading',
         screenCount: 0,
+        editCount: 0,
       };
       state.contentsById[playlistId].screenCount += 1;
     },
@@ -70,7 +79,7 @@ const playlistsSlice = createSlice({
       );
     },
     entryMoved(state, { payload: { playlistId, entryId, toIndex } }) {
-      updateEntries(state, playlistId, entries => {
+      editEntries(state, playlistId, entries => {
         const fromIndex = entries.findIndex(entry => entry.id === entryId);
         if (fromIndex >= 0) {
           const [entry] = entries.splice(fromIndex, 1);
@@ -80,7 +89,7 @@ const playlistsSlice = createSlice({
       });
     },
     entryRemoved(state, { payload: { playlistId, entryId } }) {
-      updateEntries(state, playlistId, entries =>
+      editEntries(state, playlistId, entries =>
         entries.filter(entry => entry.id !== entryId),
       );
     },

@@ -1,6 +1,6 @@
 import { backUpPlaylists } from '../../src/playlists/exportThunks';
 import { removePlaylistEntry } from '../../src/playlists/entryThunks';
-import { restorePlaylists } from '../../src/playlists/import/importThunks';
+import { restorePlaylists } from '../../src/playlists/import/restorePlaylists';
 import { createAlbumTracks } from '../fakes/mediaServer/tracks';
 import { startPlaylistApp } from './support/startPlaylistApp';
 
@@ -22,9 +22,9 @@ async function createBackup() {
   };
 }
 
-function restoreText(app, text) {
+function restoreText(app, text, options) {
   app.platform.files.setPickedFiles([{ name: 'backup.json', bytes: text }]);
-  return app.dispatch(restorePlaylists());
+  return app.dispatch(restorePlaylists(options));
 }
 
 const listNames = async app =>
@@ -69,6 +69,41 @@ test('keeps a playlist that changed since the backup beside one restored copy', 
     'Evening',
     'Evening (restored)',
   ]);
+});
+
+test('restores a playlist that differs from the stored one only in its editions', async () => {
+  const { app, text } = await createBackup();
+
+  await restoreText(app, text.replaceAll('"sizeBytes":', '"sizeBytes":1'));
+
+  expect(await listNames(app)).toContain('Evening (restored)');
+});
+
+test('reports each phase of a restore', async () => {
+  const { text } = await createBackup();
+  const onProgress = jest.fn();
+
+  await restoreText(await startPlaylistApp(), text, { onProgress });
+
+  expect(onProgress.mock.calls.flat()).toEqual([
+    { phase: 'reading', completedCount: 0, totalCount: 0 },
+    { phase: 'matching', completedCount: 0, totalCount: 2 },
+    { phase: 'matching', completedCount: 1, totalCount: 2 },
+    { phase: 'saving', completedCount: 2, totalCount: 2 },
+  ]);
+});
+
+test('a cancelled restore changes nothing', async () => {
+  const { text } = await createBackup();
+  const otherApp = await startPlaylistApp();
+  const controller = new AbortController();
+
+  await restoreText(otherApp, text, {
+    signal: controller.signal,
+    onProgress: ({ completedCount }) => completedCount && controller.abort(),
+  });
+
+  expect(await listNames(otherApp)).toEqual([]);
 });
 
 test.each([

@@ -1,7 +1,7 @@
 import { Buffer } from 'buffer';
 import { resolveTrack } from '../../src/library/resolution/resolveTrack';
 import { exportPlaylist } from '../../src/playlists/exportThunks';
-import { importPlaylist } from '../../src/playlists/import/importThunks';
+import { importPlaylist } from '../../src/playlists/import/importPlaylist';
 import { chooseCandidate } from '../../src/playlists/snapshotThunks';
 import { buildFlacFile } from '../fakes/buildFlacFile';
 import { createFakeFiles } from '../fakes/fakeFiles';
@@ -98,6 +98,15 @@ describe.each(['minidlna', 'gerbera'])('on a server like %s', profile => {
       await startApp(),
       'Someone/Else/Jóga.mp3',
     );
+
+    expect(problems).toMatchObject([{ status: 'ambiguous' }]);
+  });
+
+  test.each([
+    ['a directory below the artist', 'Björk/Live in Oslo/03 Jóga.flac'],
+    ['#EXTALB', '#EXTALB:Live in Oslo\n#EXTINF:-1,Björk - Jóga\nx.mp3'],
+  ])('asks when %s names another album', async (description, text) => {
+    const { problems } = await importText(await startApp(), text);
 
     expect(problems).toMatchObject([{ status: 'ambiguous' }]);
   });

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { createNodeDatabase } from '../../dev/database/createNodeDatabase';
 import { createContainer } from '../../src/lib/mediaObjects';
 import { addSelectionToPlaylist } from '../../src/playlists/addSelectionToPlaylist';
@@ -124,6 +125,66 @@ test('Undo stores a removed entry at its index again', async () => {
   expect(await app.listStoredEntries(playlistId)).toEqual(
     app.getEntries(playlistId),
   );
+});
+
+test.each([
+  ['another entry moved above it', 3, 1, ['A', 'E', 'B', 'C', 'D']],
+  ['the previous entry moved away', 1, 3, ['A', 'C', 'D', 'E', 'B']],
+  ['the next entry moved away', 2, 0, ['D', 'A', 'B', 'C', 'E']],
+])(
+  'Undo puts an entry beside its neighbor after %s',
+  async (description, fromIndex, toIndex, expectedTitles) => {
+    const app = await setUp(['A', 'B', 'C', 'D', 'E']);
+    const { playlistId, dispatch } = app;
+    const getId = index => app.getEntries(playlistId)[index].id;
+    await dispatch(removePlaylistEntry({ playlistId, entryId: getId(2) }));
+    await dispatch(
+      movePlaylistEntry({ playlistId, entryId: getId(fromIndex), toIndex }),
+    );
+
+    await dispatch(app.getMessages()[0].action.reduxAction);
+
+    expect(app.getTitles(playlistId)).toEqual(expectedTitles);
+  },
+);
+
+test('the shown order equals the stored order after overlapping edits', async () => {
+  const app = await setUp([]);
+  const edit = fc.record({
+    type: fc.constantFrom('add', 'move', 'remove'),
+    fromIndex: fc.nat(4),
+    toIndex: fc.nat(4),
+  });
+  const property = fc.asyncProperty(
+    fc.array(edit, { maxLength: 4 }),
+    async edits => {
+      const tracks = createTracks(createTitles(10));
+      const playlistId = await app.createOpenPlaylist(tracks);
+      const createThunk = ({ type, fromIndex, toIndex }) => {
+        const entryId = app.getEntries(playlistId)[fromIndex].id;
+        return {
+          add: addSelectionToPlaylist({ playlistId, selection: { tracks } }),
+          move: movePlaylistEntry({ playlistId, entryId, toIndex }),
+          remove: removePlaylistEntry({ playlistId, entryId }),
+        }[type];
+      };
+      await app.dispatch(createThunk({ type: 'remove', fromIndex: 3 }));
+      const undo = app.getMessages()[0].action.reduxAction;
+
+      await app.dispatch(dispatch =>
+        Promise.all([
+          dispatch(undo),
+          ...edits.map(options => dispatch(createThunk(options))),
+        ]),
+      );
+
+      expect(app.getEntries(playlistId)).toEqual(
+        await app.listStoredEntries(playlistId),
+      );
+    },
+  );
+
+  await fc.assert(property, { seed: 3, numRuns: 30 });
 });
 
 test('a move that cannot be saved is reported and shown undone', async () => {

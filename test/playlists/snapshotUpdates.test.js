@@ -1,7 +1,7 @@
 import { trackTagsUpdated } from '../../src/library/libraryActions';
 import { resolveTrack } from '../../src/library/resolution/resolveTrack';
+import { checkAllEntries } from '../../src/playlists/checkThunks';
 import { selectPlaylistById } from '../../src/playlists/playlistSelectors';
-import { checkPlaylist } from '../../src/playlists/snapshotThunks';
 import { buildFlacFile } from '../fakes/buildFlacFile';
 import { createFakeFiles } from '../fakes/fakeFiles';
 import { startPlaylistApp } from './support/startPlaylistApp';
@@ -63,7 +63,7 @@ test('the mark goes when the track is back', async () => {
   await resolve();
   server.addTracks([TRACKS[0]]);
 
-  await dispatch(checkPlaylist(playlistId));
+  await dispatch(checkAllEntries(playlistId));
 
   expect((await readEntry()).resolutionStatus).toBe('resolved');
 });
@@ -116,7 +116,7 @@ test('checking a playlist marks a deleted phone file', async () => {
   const playlistId = await app.createOpenPlaylist(await app.listPhoneTracks());
   files.removeFile('/music/a.flac');
 
-  await app.dispatch(checkPlaylist(playlistId));
+  await app.dispatch(checkAllEntries(playlistId));
 
   expect(app.getEntries(playlistId)).toMatchObject([
     { resolutionStatus: 'notFound' },

@@ -1,4 +1,5 @@
 import { ROOT_OBJECT_ID } from '../../lib/mediaObjects';
+import { ignoreRejection } from '../../upnp/errors';
 import { readAllPages } from '../../upnp/readAllPages';
 import { hasCapability } from '../../upnp/searchCriteria';
 import { assertNotAborted } from '../libraryErrors';
@@ -10,21 +11,7 @@ const MAX_PATH_DEPTH = 32;
 const MAX_LISTED_TRACK_COUNT = 100000;
 const MAX_LISTED_CONTAINER_COUNT = 10000;
 
-// The server answered, but has no such object or cannot run the query.
-const REJECTION_CODES = ['fault', 'httpStatus', 'invalidResponse'];
-
 const isTrack = object => object?.kind === 'track';
-
-async function ignoreRejection(request) {
-  try {
-    return await request;
-  } catch (error) {
-    if (!REJECTION_CODES.includes(error.code)) {
-      throw error;
-    }
-    return null;
-  }
-}
 
 /**
  * The reads that track resolution and playlist import make on one server. Each

@@ -7,14 +7,27 @@ import { selectExactMatch, selectMatch } from './selectMatch';
 
 const MAX_LOCATED_CANDIDATE_COUNT = 40;
 
-function isUnchanged(saved, current) {
-  const isPathKnown =
-    saved.containerTitlePath.length > 0 &&
-    current.containerTitlePath.length > 0;
+/**
+ * A track that was reached through search results has only the end of its path,
+ * or none of it.
+ */
+function isAtSavedPath(saved, current) {
+  const savedDepth = saved.containerTitlePath.length;
+  if (savedDepth === 0 || current.containerTitlePath.length === 0) {
+    return true;
+  }
+  const pathEnd = current.containerTitlePath.slice(-savedDepth);
   return (
-    isIndistinguishable(saved, current) &&
-    (!isPathKnown || hasSamePath(saved, current))
+    hasSamePath(saved, current) ||
+    (saved.parentId === current.parentId &&
+      hasSamePath(saved, { containerTitlePath: pathEnd }))
   );
+}
+
+/** Returns the path of the first of `tracks` that has one. */
+function getFirstKnownPath(...tracks) {
+  const knownTrack = tracks.find(track => track?.containerTitlePath.length > 0);
+  return knownTrack?.containerTitlePath ?? [];
 }
 
 /** Runs looser queries until one returns a track that equals `saved`. */
@@ -68,7 +81,9 @@ async function findMovedTrack(saved, current, lookup, options) {
     return { status: 'resolved', track: searchMatch };
   }
 
-  const pathTracks = await lookup.listTracksAtPath(saved.containerTitlePath);
+  const pathTracks = await lookup.listTracksAtPath(
+    getFirstKnownPath(saved, current),
+  );
   const candidates = [...pathTracks, ...searchedTracks, ...currentTracks];
   const resolution = selectMatch(saved, candidates);
   const shouldBrowseAll =
@@ -99,9 +114,12 @@ export async function findServerTrack(saved, lookup, options) {
     object && isPlausibleCandidate(saved, object)
       ? await lookup.locateTrack(object)
       : null;
-  if (current && isUnchanged(saved, current)) {
-    const { containerTitlePath } =
-      saved.containerTitlePath.length > 0 ? saved : current;
+  if (
+    current &&
+    isIndistinguishable(saved, current) &&
+    isAtSavedPath(saved, current)
+  ) {
+    const containerTitlePath = getFirstKnownPath(current, saved);
     return { status: 'resolved', track: { ...current, containerTitlePath } };
   }
   return findMovedTrack(saved, current, lookup, options);

@@ -2,9 +2,14 @@
 const DURATION_TOLERANCE_SEC = 1;
 
 const IDENTIFYING_TAGS = ['title', 'artist', 'album', 'trackNumber'];
+const EDITION_FIELDS = ['year', 'discNumber'];
 
 // In these formats, any two recordings of one length have the same size.
 const UNCOMPRESSED_FORMAT = /^(wav|aif|l?pcm|l16|l24|ds[df]|dff)/i;
+
+// In these formats, two recordings have the same size only by chance. MP3 and
+// AAC files often have a constant bit rate.
+const VARIABLE_BIT_RATE_FORMAT = /^(flac|alac|ape|wavpack|ogg|opus)/i;
 
 /** Normalizes a tag or a file name for comparison. */
 export function normalizeText(value) {
@@ -42,6 +47,20 @@ export function hasSameSizeAndDuration(saved, candidate) {
   );
 }
 
+export function isKnownToDiffer(saved, candidate, field) {
+  return (
+    saved[field] !== null &&
+    candidate[field] !== null &&
+    saved[field] !== candidate[field]
+  );
+}
+
+export function hasVariableBitRate(track) {
+  return (
+    track.sizeBytes !== null && VARIABLE_BIT_RATE_FORMAT.test(track.format)
+  );
+}
+
 /** Returns whether no stored property tells the two recordings apart. */
 export function isIndistinguishable(saved, candidate) {
   const hasSameEncoding =
@@ -49,8 +68,12 @@ export function isIndistinguishable(saved, candidate) {
       ? saved.format === candidate.format &&
         saved.sampleRateHz === candidate.sampleRateHz
       : saved.sizeBytes === candidate.sizeBytes;
+  const isOtherEdition =
+    !hasVariableBitRate(saved) &&
+    EDITION_FIELDS.some(field => isKnownToDiffer(saved, candidate, field));
   return (
     hasSameEncoding &&
+    !isOtherEdition &&
     hasSameDuration(saved, candidate) &&
     listChangedTags(saved, candidate).length === 0
   );
@@ -68,29 +91,6 @@ export function hasSamePath(saved, candidate) {
       hasSameText(title, candidate.containerTitlePath[index]),
     )
   );
-}
-
-/**
- * Returns whether `candidate` is the saved object with corrected tags. A new
- * title together with a new track number or location is another track of equal
- * length that inherited the object ID.
- */
-export function isRetaggedObject(saved, candidate) {
-  if (
-    saved.objectId !== candidate.objectId ||
-    !hasSameSizeAndDuration(saved, candidate)
-  ) {
-    return false;
-  }
-  const changedTags = listChangedTags(saved, candidate);
-  const hasMoved =
-    saved.containerTitlePath.length > 0 && !hasSamePath(saved, candidate);
-  const isRenumbered =
-    saved.trackNumber !== null && changedTags.includes('trackNumber');
-  if (changedTags.includes('title') && isRenumbered) {
-    return false;
-  }
-  return !hasMoved || (hasDistinctiveSize(saved) && changedTags.length <= 1);
 }
 
 /** Returns whether `candidate` is worth offering to the user for `saved`. */

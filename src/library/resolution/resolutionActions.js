@@ -22,6 +22,8 @@ const SNAPSHOT_IDENTITY_FIELDS = [
   'artist',
   'album',
   'trackNumber',
+  'discNumber',
+  'year',
 ];
 
 /**

@@ -1,9 +1,9 @@
+import { isRetaggedObject } from './isRetaggedObject';
 import {
   hasDistinctiveSize,
   hasSamePath,
   isIndistinguishable,
   isPlausibleCandidate,
-  isRetaggedObject,
   listChangedTags,
 } from './recordingIdentity';
 
@@ -65,7 +65,9 @@ export function selectMatch(saved, candidates) {
     selectExactMatch(saved, candidates) ??
     (hasExactCandidate
       ? null
-      : candidates.find(candidate => isRetaggedObject(saved, candidate)));
+      : candidates.find(candidate =>
+          isRetaggedObject(saved, candidate, candidates),
+        ));
   if (track) {
     return { status: 'resolved', track };
   }

@@ -5,6 +5,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { BottomSheet } from '../../components/sheets/BottomSheet';
+import { createClosingHandler } from '../../components/sheets/createClosingHandler';
 import { SheetRow } from '../../components/sheets/SheetRow';
 import { selectActiveDevice } from '../../devices/deviceSelectors';
 import { addTracksToQueue, playTracksNext } from '../../playback/queueThunks';
@@ -18,10 +19,7 @@ export function EntryActionsSheet({ entry, onRemove, onClose }) {
   const [selection, setSelection] = useState(null);
   const request = { tracks: [entry?.track], isSaved: true };
 
-  const closeAnd = runAction => () => {
-    onClose();
-    runAction();
-  };
+  const closeAnd = createClosingHandler(onClose);
 
   return (
     <>

@@ -12,9 +12,15 @@ import { formatCount, formatNumber, joinDetails } from '../../lib/formatting';
 
 const PROBLEM_PAGE_SIZE = 50;
 
+const TITLES_BY_PHASE = {
+  reading: 'Reading your backup',
+  matching: 'Looking for your tracks',
+  saving: 'Saving',
+};
+
 function getTitle({ progress, errorText, playlistId, name }) {
   if (progress) {
-    return 'Looking for your tracks';
+    return TITLES_BY_PHASE[progress.phase];
   }
   if (errorText) {
     return 'Nothing was imported';
@@ -51,7 +57,7 @@ function describeProblem({ lineNumber, status, isKept }) {
 }
 
 /**
- * Shows an import's `state`: `{progress}`, `{errorText}`, or the result of
+ * Shows the `state` of an import or a restore: `{progress}`, `{errorText}`, or the result of
  * `importPlaylist`. Null hides it; closing it cancels a running import.
  */
 export function ImportSheet({ state, onOpenPlaylist, onClose }) {
@@ -84,17 +90,23 @@ export function ImportSheet({ state, onOpenPlaylist, onClose }) {
   );
 }
 
-function Progress({ completedCount, totalCount, onCancel }) {
+function Progress({ phase, completedCount, totalCount, onCancel }) {
   return (
     <SheetSection>
       <Text color="textSecondary">
-        {formatNumber(completedCount)} of {formatCount(totalCount, 'track')}
+        {phase === 'reading'
+          ? 'A large backup can take a moment.'
+          : `${formatNumber(completedCount)} of ${formatCount(totalCount, 'track')}`}
       </Text>
       <ProgressBar
         label="Import progress"
         fraction={completedCount / Math.max(1, totalCount)}
       />
-      <Button label="Cancel" onPress={onCancel} />
+      <Button
+        label="Cancel"
+        isDisabled={phase === 'saving'}
+        onPress={onCancel}
+      />
     </SheetSection>
   );
 }

@@ -5,6 +5,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { BottomSheet, SheetSection } from '../../components/sheets/BottomSheet';
+import { createClosingHandler } from '../../components/sheets/createClosingHandler';
 import { SheetRow } from '../../components/sheets/SheetRow';
 import { Spinner } from '../../components/ui/Spinner';
 import { Text } from '../../components/ui/Text';
@@ -33,7 +34,7 @@ function describeResolution(resolution, source) {
         `Not found on ${sourceName}`,
         source.type === 'phone'
           ? 'The file was deleted, or Faceplate may not read your music. It will play again once it’s back.'
-          : 'It was removed, or the server is still scanning. Faceplate looks again each time it comes up.',
+          : 'It was removed, or the server is still scanning. Faceplate keeps looking for it.',
       ];
     case 'offline':
       return [
@@ -82,10 +83,7 @@ function Resolution({ entry, onPlay, onRemove, onClose }) {
     }
   }, [dispatch, entry.track, resolution, signal]);
 
-  const closeAnd = runAction => () => {
-    onClose();
-    runAction();
-  };
+  const closeAnd = createClosingHandler(onClose);
 
   return (
     <>

@@ -10,6 +10,7 @@ import { MediaSheetHeader } from '../../components/media/MediaSheetHeader';
 import { CoverMosaic } from '../../components/playlists/CoverMosaic';
 import { BottomSheet } from '../../components/sheets/BottomSheet';
 import { ConfirmDialog } from '../../components/sheets/ConfirmDialog';
+import { createClosingHandler } from '../../components/sheets/createClosingHandler';
 import { SheetRow } from '../../components/sheets/SheetRow';
 import { TextPromptSheet } from '../../components/sheets/TextPromptSheet';
 import { selectActiveDevice } from '../../devices/deviceSelectors';
@@ -37,10 +38,7 @@ export function PlaylistActionsSheet({
   const [playlistToDelete, setPlaylistToDelete] = useState(null);
   const hasTracks = playlist?.trackCount > 0;
 
-  const closeAnd = runAction => () => {
-    onClose();
-    runAction();
-  };
+  const closeAnd = createClosingHandler(onClose);
 
   async function submitName(name) {
     const playlistId = playlistToRename.id;

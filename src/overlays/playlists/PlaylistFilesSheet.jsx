@@ -2,6 +2,7 @@ import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import FileDown from 'lucide-react-native/icons/file-down';
 import { BottomSheet } from '../../components/sheets/BottomSheet';
+import { createClosingHandler } from '../../components/sheets/createClosingHandler';
 import { SheetRow } from '../../components/sheets/SheetRow';
 
 export function PlaylistFilesSheet({
@@ -12,10 +13,7 @@ export function PlaylistFilesSheet({
   onRestore,
   onClose,
 }) {
-  const closeAnd = runAction => () => {
-    onClose();
-    runAction();
-  };
+  const closeAnd = createClosingHandler(onClose);
   return (
     <BottomSheet
       isVisible={isVisible}

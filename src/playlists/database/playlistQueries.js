@@ -1,4 +1,5 @@
 import { Q } from '@nozbe/watermelondb';
+import { getRecordingKey } from '../playlistRules';
 import { convertRowToEntry } from './entryRows';
 import { ENTRIES_TABLE, PLAYLISTS_TABLE } from './schema';
 
@@ -67,17 +68,6 @@ export async function listTracksByTitle(database, { titles, playlistId }) {
   const rows = await listRowsByValue(database, 'title', titles, ...conditions);
   return rows.map(row => convertRowToEntry(row).track);
 }
-
-// Without the object ID, which differs between the views of one server.
-const getRecordingKey = track =>
-  JSON.stringify([
-    track.serverId,
-    track.title,
-    track.artist,
-    track.album,
-    track.trackNumber,
-    track.sizeBytes,
-  ]);
 
 /** Counts the `tracks` that the playlist already holds. */
 export async function countDuplicates(database, { playlistId, tracks }) {

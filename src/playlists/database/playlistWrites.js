@@ -1,12 +1,11 @@
 import { Q } from '@nozbe/watermelondb';
-import { matchesSavedTrack } from '../../library/resolution/resolutionActions';
 import {
   assertTracksFit,
   assertValidName,
   normalizeName,
 } from '../playlistRules';
 import { convertRowToEntry, convertTrackToColumns } from './entryRows';
-import { listEntriesByObjectId, queryEntries } from './playlistQueries';
+import { queryEntries } from './playlistQueries';
 import { ENTRIES_TABLE, PLAYLISTS_TABLE } from './schema';
 
 // Each function reads what it needs, then commits one batch: one transaction.
@@ -72,12 +71,31 @@ export async function deletePlaylist(database, { playlistId }) {
 }
 
 /**
+ * Returns the position after the entry `previousId` or before `nextId`,
+ * whichever is nearer to `index`: the other one has been moved.
+ */
+async function findPositionBesideNeighbor(database, index, neighborIds) {
+  const { previousId, nextId } = neighborIds;
+  const rows = await database
+    .get(ENTRIES_TABLE)
+    .query(Q.where('id', Q.oneOf([previousId, nextId].filter(Boolean))))
+    .unsafeFetchRaw();
+  const positions = rows
+    .map(row => (row.id === previousId ? row.position + 1 : row.position))
+    .sort(
+      (first, second) => Math.abs(first - index) - Math.abs(second - index),
+    );
+  return positions[0] ?? index;
+}
+
+/**
  * Inserts `entries`, each `{track, resolutionStatus?}`, at `index` or at the
- * end. Returns the index and the stored entries.
+ * end. With the `neighborIds` of a removal, they follow those entries instead.
+ * Returns the index and the stored entries.
  */
 export async function insertEntries(
   database,
-  { playlistId, entries, index = Infinity },
+  { playlistId, entries, index = Infinity, neighborIds },
 ) {
   const playlist = await findPlaylist(database, playlistId);
   const trackCount = await queryEntries(database, playlistId).fetchCount();
@@ -85,7 +103,12 @@ export async function insertEntries(
     entries.map(({ track }) => track),
     trackCount,
   );
-  const startPosition = Math.min(index, trackCount);
+  const startPosition = Math.min(
+    neighborIds
+      ? await findPositionBesideNeighbor(database, index, neighborIds)
+      : index,
+    trackCount,
+  );
   const followingRecords = await queryEntries(
     database,
     playlistId,
@@ -137,14 +160,37 @@ export async function moveEntry(database, { entryId, toIndex }) {
   ]);
 }
 
-/** Returns `{index, entry}` for an undo, or null if the entry is already gone. */
+async function findEntryId(database, playlistId, position) {
+  const [entryId = null] = await queryEntries(
+    database,
+    playlistId,
+    Q.where('position', position),
+  ).fetchIds();
+  return entryId;
+}
+
+/**
+ * Returns `{entry, index, neighborIds}` for an undo, or null if the entry is
+ * already gone.
+ */
 export async function removeEntry(database, { entryId }) {
   const query = database.get(ENTRIES_TABLE).query(Q.where('id', entryId));
   const [row] = await query.unsafeFetchRaw();
   if (!row) {
     return null;
   }
-  const removal = { index: row.position, entry: convertRowToEntry(row) };
+  const removal = {
+    entry: convertRowToEntry(row),
+    index: row.position,
+    neighborIds: {
+      previousId: await findEntryId(
+        database,
+        row.playlist_id,
+        row.position - 1,
+      ),
+      nextId: await findEntryId(database, row.playlist_id, row.position + 1),
+    },
+  };
   const [entry] = await query.fetch();
   const playlist = await findPlaylist(database, entry.playlistId);
   const followingRecords = await queryEntries(
@@ -158,60 +204,4 @@ export async function removeEntry(database, { entryId }) {
     playlist.prepareEdit(),
   ]);
   return removal;
-}
-
-function groupByObjectId(updates) {
-  const groups = new Map();
-  for (const update of updates) {
-    const { objectId } = update.previousTrack;
-    groups.set(objectId, [...(groups.get(objectId) ?? []), update]);
-  }
-  return groups;
-}
-
-/**
- * Applies `updates`, each `{previousTrack, track?, resolutionStatus}`, to the
- * matching entries of every playlist, and returns the entries that changed.
- * This is not an edit by the user, so edit dates stay.
- */
-export async function updateSnapshots(database, { updates }) {
-  const updatesByObjectId = groupByObjectId(updates);
-  const storedEntries = await listEntriesByObjectId(database, {
-    objectIds: [...updatesByObjectId.keys()],
-  });
-  const changedEntries = new Map();
-  for (const entry of storedEntries) {
-    const update = updatesByObjectId
-      .get(entry.track.objectId)
-      .find(({ previousTrack }) =>
-        matchesSavedTrack(entry.track, previousTrack),
-      );
-    const isChanged =
-      update &&
-      (update.track || update.resolutionStatus !== entry.resolutionStatus);
-    if (isChanged) {
-      changedEntries.set(entry.id, {
-        ...entry,
-        track: update.track ?? entry.track,
-        resolutionStatus: update.resolutionStatus,
-      });
-    }
-  }
-  if (changedEntries.size === 0) {
-    return [];
-  }
-  const records = await database
-    .get(ENTRIES_TABLE)
-    .query(Q.where('id', Q.oneOf([...changedEntries.keys()])))
-    .fetch();
-  await database.batch(
-    records.map(record => {
-      const { track, resolutionStatus } = changedEntries.get(record.id);
-      return record.prepareColumns({
-        ...convertTrackToColumns(track),
-        resolution_status: resolutionStatus,
-      });
-    }),
-  );
-  return [...changedEntries.values()];
 }

@@ -1,7 +1,7 @@
 import { MAX_TRACK_COUNT, validateName } from '../playlistRules';
 import { decodeTextFile } from './decodeTextFile';
 import { formatWithinLimit } from './formatWithinLimit';
-import { PlaylistFileError } from './PlaylistFileError';
+import { PlaylistError } from '../PlaylistError';
 import { parseSnapshot, serializeSnapshot } from './trackSnapshot';
 
 export const MAX_BACKUP_BYTE_COUNT = 64 * 1024 * 1024;
@@ -40,7 +40,7 @@ export function formatBackup(playlists) {
 }
 
 export function createBackupTooLargeError() {
-  return new PlaylistFileError(
+  return new PlaylistError(
     'fileTooLarge',
     `File exceeds ${MAX_BACKUP_BYTE_COUNT} bytes`,
     'This file is larger than 64 MB, so it isn’t a Faceplate backup.',
@@ -48,7 +48,7 @@ export function createBackupTooLargeError() {
 }
 
 function createDamagedError(message) {
-  return new PlaylistFileError(
+  return new PlaylistError(
     'damagedBackup',
     message,
     'This backup is damaged or incomplete. Try another copy of it.',
@@ -83,21 +83,21 @@ function parsePlaylist(value, index) {
 }
 
 /**
- * Throws `PlaylistFileError` unless all of `bytes` is a valid backup.
+ * Throws `PlaylistError` unless all of `bytes` is a valid backup.
  *
  * @returns {BackupPlaylist[]}
  */
 export function parseBackup(bytes) {
   const backup = parseJson(decodeTextFile(bytes));
   if (backup?.format !== FORMAT_NAME) {
-    throw new PlaylistFileError(
+    throw new PlaylistError(
       'unsupportedFormat',
       `format is not ${FORMAT_NAME}`,
       'This file isn’t a Faceplate backup. For an M3U file, use “Import a playlist”.',
     );
   }
   if (backup.version > FORMAT_VERSION) {
-    throw new PlaylistFileError(
+    throw new PlaylistError(
       'newerVersion',
       `version=${backup.version} exceeds ${FORMAT_VERSION}`,
       'This backup was made by a newer Faceplate. Update the app to restore it.',

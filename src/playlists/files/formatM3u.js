@@ -28,7 +28,7 @@ function formatEntry(track, options) {
   ].join('\n');
 }
 
-/** Writes an extended M3U8 file. Throws `PlaylistFileError` above 10 MiB. */
+/** Writes an extended M3U8 file. Throws `PlaylistError` above 10 MiB. */
 export function formatM3u({ name, tracks }) {
   const format = options =>
     [

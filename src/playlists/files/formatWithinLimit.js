@@ -1,5 +1,5 @@
 import { Buffer } from 'buffer';
-import { PlaylistFileError } from './PlaylistFileError';
+import { PlaylistError } from '../PlaylistError';
 
 /**
  * Returns `format({isCompact})` in its fullest form that fits in `maxBytes`, so
@@ -12,7 +12,7 @@ export function formatWithinLimit(format, { maxBytes, userMessage }) {
       return text;
     }
   }
-  throw new PlaylistFileError(
+  throw new PlaylistError(
     'fileTooLarge',
     `Compact text exceeds maxBytes=${maxBytes}`,
     userMessage,

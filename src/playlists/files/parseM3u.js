@@ -1,7 +1,7 @@
 import { MAX_TRACK_COUNT } from '../playlistRules';
 import { decodeTextFile } from './decodeTextFile';
 import { MAX_M3U_BYTE_COUNT, SNAPSHOT_DIRECTIVE } from './m3uFormat';
-import { PlaylistFileError } from './PlaylistFileError';
+import { PlaylistError } from '../PlaylistError';
 import { parseSnapshot } from './trackSnapshot';
 
 /**
@@ -39,7 +39,7 @@ function assertIsM3u(text) {
   const sample = text.slice(0, FORMAT_SAMPLE_LENGTH);
   const otherFormat = OTHER_FORMATS.find(([pattern]) => pattern.test(sample));
   if (otherFormat) {
-    throw new PlaylistFileError(
+    throw new PlaylistError(
       'unsupportedFormat',
       `text matches ${otherFormat[0]}`,
       `${otherFormat[1]} Choose an M3U or M3U8 playlist.`,
@@ -97,7 +97,7 @@ function parseDetails({ directive, value }) {
 
 function assertHasRoom(entries) {
   if (entries.length === MAX_TRACK_COUNT) {
-    throw new PlaylistFileError(
+    throw new PlaylistError(
       'tooManyTracks',
       `Entry count exceeds ${MAX_TRACK_COUNT}`,
       'This file lists more than 20,000 tracks, the most that a playlist holds.',
@@ -106,7 +106,7 @@ function assertHasRoom(entries) {
 }
 
 export function createM3uTooLargeError() {
-  return new PlaylistFileError(
+  return new PlaylistError(
     'fileTooLarge',
     `File exceeds ${MAX_M3U_BYTE_COUNT} bytes`,
     'This file is larger than 10 MB, the most that Faceplate imports.',
@@ -114,7 +114,7 @@ export function createM3uTooLargeError() {
 }
 
 /**
- * Parses a plain or extended M3U file. Throws `PlaylistFileError` when `bytes`
+ * Parses a plain or extended M3U file. Throws `PlaylistError` when `bytes`
  * are not a playlist that the app can hold.
  *
  * @returns {{name: ?string, entries: M3uEntry[]}}
@@ -144,7 +144,7 @@ export function parseM3u(bytes) {
   });
 
   if (entries.length === 0 && !name) {
-    throw new PlaylistFileError(
+    throw new PlaylistError(
       'noEntries',
       'File has no location line',
       'This file doesn’t list any tracks.',

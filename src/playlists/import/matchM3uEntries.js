@@ -1,11 +1,9 @@
-import { sleep } from '../../lib/async';
+import { forEachEntry } from '../forEachEntry';
 import { adoptSnapshot } from './adoptSnapshot';
 import { buildEntryHints } from './buildEntryHints';
 import { createCandidateSources } from './createCandidateSources';
 import { selectEntryMatch } from './selectEntryMatch';
 import { createUndecidedTrack } from './undecidedTrack';
-
-const ENTRIES_PER_YIELD = 100;
 
 /**
  * An entry of the file that does not play yet.
@@ -40,15 +38,9 @@ export async function matchM3uEntries(m3uEntries, options) {
     : await createCandidateSources(options);
   const entries = [];
   const problems = [];
-  for (const [index, m3uEntry] of m3uEntries.entries()) {
-    if ((index + 1) % ENTRIES_PER_YIELD === 0) {
-      // Matching in memory never waits, which would block drawing and Cancel.
-      await sleep(0, signal);
-    }
-    if (signal?.aborted) {
-      break;
-    }
-    onProgress?.({ completedCount: index, totalCount: m3uEntries.length });
+  const totalCount = m3uEntries.length;
+  await forEachEntry(m3uEntries, signal, async (m3uEntry, index) => {
+    onProgress?.({ phase: 'matching', completedCount: index, totalCount });
     const entry = m3uEntry.snapshot
       ? await adoptSnapshot(m3uEntry.snapshot, options)
       : await matchForeignEntry(m3uEntry, sources);
@@ -63,7 +55,7 @@ export async function matchM3uEntries(m3uEntries, options) {
         isKept: Boolean(entry.track),
       });
     }
-  }
+  });
   const offlineServerNames = [...(sources?.offlineServerNames ?? [])];
   return { entries, problems, offlineServerNames };
 }

@@ -80,14 +80,36 @@ function scoreDirectories(hints, track) {
   );
 }
 
-/** A title alone is enough only if the path names no other album. */
+/** Returns whether `#EXTALB` or a path "Artist/Album" names another album. */
+function namesOtherAlbum(hints, track) {
+  if (track.album === null) {
+    return false;
+  }
+  if (hints.album !== null) {
+    return !hasSameText(hints.album, track.album);
+  }
+  const directories = hints.paths[0].slice(0, -1);
+  const artistIndex = directories.findIndex(name => hasArtist(track, name));
+  const albumPath = hints.paths[0].slice(artistIndex + 1);
+  return (
+    artistIndex >= 0 &&
+    albumPath.length > 1 &&
+    scoreDirectories({ paths: [albumPath] }, track) === 0
+  );
+}
+
+/** Without a URL or a duration, a match needs an entry that names no other album. */
 function isCorroborated(hints, track) {
   const [path] = hints.paths;
   const directory = path[path.length - 2];
+  if (hasUrl(hints, track) || hasBothDurations(hints, track)) {
+    return true;
+  }
+  if (namesOtherAlbum(hints, track)) {
+    return false;
+  }
   return (
-    hasUrl(hints, track) ||
     Boolean(findReading(hints, track)?.artist) ||
-    hasBothDurations(hints, track) ||
     scoreDirectories(hints, track) > 0 ||
     directory === undefined ||
     GENERIC_DIRECTORY.test(directory)

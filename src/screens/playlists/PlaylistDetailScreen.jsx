@@ -15,6 +15,7 @@ import { showMessage } from '../../messages/messagesSlice';
 import { EntryActionsSheet } from '../../overlays/playlists/EntryActionsSheet';
 import { MissingTrackSheet } from '../../overlays/playlists/MissingTrackSheet';
 import { PlaylistActionsSheet } from '../../overlays/playlists/PlaylistActionsSheet';
+import { checkAllEntries } from '../../playlists/checkThunks';
 import {
   loadEntries,
   movePlaylistEntry,
@@ -22,7 +23,6 @@ import {
 } from '../../playlists/entryThunks';
 import { selectPlaylistById } from '../../playlists/playlistSelectors';
 import { playPlaylist } from '../../playlists/playPlaylist';
-import { checkAllEntries } from '../../playlists/snapshotThunks';
 import { EntryRow } from './EntryRow';
 import { PlaylistHeader } from './PlaylistHeader';
 import { useOpenPlaylist } from './useOpenPlaylist';

@@ -1,17 +1,17 @@
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectMediaServers } from '../../devices/deviceSelectors';
+import { monitorPlaylist } from '../../playlists/checkThunks';
 import { openPlaylist } from '../../playlists/entryThunks';
 import { selectPlaylistContents } from '../../playlists/playlistSelectors';
 import { playlistClosed } from '../../playlists/playlistsSlice';
-import { checkPlaylist } from '../../playlists/snapshotThunks';
 
 const selectOnlineServerCount = state =>
   selectMediaServers(state).filter(server => server.online).length;
 
 /**
- * Returns `{entries, status}` of a playlist while the caller is mounted. Checks
- * its entries once they are loaded, and again when a server comes or goes.
+ * Returns `{entries, status}` of a playlist while the caller is mounted. Monitors
+ * its entries once they are loaded, from the start when a server comes or goes.
  */
 export function useOpenPlaylist(playlistId) {
   const dispatch = useDispatch();
@@ -31,7 +31,7 @@ export function useOpenPlaylist(playlistId) {
   useEffect(() => {
     const controller = new AbortController();
     if (isLoaded) {
-      dispatch(checkPlaylist(playlistId, { signal: controller.signal }));
+      dispatch(monitorPlaylist(playlistId, { signal: controller.signal }));
     }
     return () => controller.abort();
   }, [dispatch, isLoaded, onlineServerCount, playlistId]);

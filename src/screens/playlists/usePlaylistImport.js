@@ -1,9 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
-import {
-  importPlaylist,
-  restorePlaylists,
-} from '../../playlists/import/importThunks';
+import { importPlaylist } from '../../playlists/import/importPlaylist';
+import { restorePlaylists } from '../../playlists/import/restorePlaylists';
 
 const PROGRESS_INTERVAL_MS = 100;
 
@@ -14,26 +12,25 @@ export function usePlaylistImport() {
   const controllerRef = useRef(null);
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  async function startImport() {
+  async function runTask(createThunk) {
     const controller = new AbortController();
     controllerRef.current = controller;
     const { signal } = controller;
-    let reportedAtMs = -Infinity;
+    let reportedPhase = null;
+    let reportedAtMs = 0;
     const onProgress = progress => {
-      if (Date.now() - reportedAtMs >= PROGRESS_INTERVAL_MS) {
+      const isDue =
+        progress.phase !== reportedPhase ||
+        Date.now() - reportedAtMs >= PROGRESS_INTERVAL_MS;
+      if (isDue && !signal.aborted) {
+        reportedPhase = progress.phase;
         reportedAtMs = Date.now();
         setState({ progress });
       }
     };
-    const result = await dispatch(importPlaylist({ signal, onProgress }));
-    if (!signal.aborted) {
-      setState(result);
-    }
-  }
-
-  async function startRestore() {
-    const result = await dispatch(restorePlaylists());
-    if (result?.errorText) {
+    const result = await dispatch(createThunk({ signal, onProgress }));
+    // A save can still fail after its sheet was closed.
+    if (!signal.aborted || (reportedPhase === 'saving' && result?.errorText)) {
       setState(result);
     }
   }
@@ -43,5 +40,10 @@ export function usePlaylistImport() {
     setState(null);
   }
 
-  return { state, startImport, startRestore, close };
+  return {
+    state,
+    startImport: () => runTask(importPlaylist),
+    startRestore: () => runTask(restorePlaylists),
+    close,
+  };
 }

@@ -196,6 +196,18 @@ test('finds a moved file on a server without Search when asked to look everywher
   expect(track.containerTitlePath).toEqual(['Folder', 'Remaster', 'CD1']);
 });
 
+test('completes the path of a WAV track from an album in search results', async () => {
+  const tracks = TIDES.map(track => ({ ...track, mimeType: 'audio/wav' }));
+  const app = await startPlaylistApp({ tracks });
+  const [track] = await app.browseTracks(TIDES_PATH);
+
+  const resolution = await app.dispatch(
+    resolveTrack({ ...track, containerTitlePath: ['Tides'] }),
+  );
+
+  expect(resolution).toEqual({ status: 'resolved', track });
+});
+
 test('says once how many tracks were relinked', async () => {
   const app = await startPlaylistApp({ tracks: TIDES });
   const savedTracks = await app.browseTracks(TIDES_PATH);

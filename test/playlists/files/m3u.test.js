@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { formatM3u } from '../../../src/playlists/files/formatM3u';
 import { MAX_M3U_BYTE_COUNT } from '../../../src/playlists/files/m3uFormat';
 import { parseM3u } from '../../../src/playlists/files/parseM3u';
-import { PlaylistFileError } from '../../../src/playlists/files/PlaylistFileError';
+import { PlaylistError } from '../../../src/playlists/PlaylistError';
 import { buildEntryHints } from '../../../src/playlists/import/buildEntryHints';
 import {
   COMPLETE_TRACK,
@@ -154,7 +154,7 @@ test('any input gives usable entries or an explained error', () => {
         entry => entry.location && buildEntryHints(entry).paths.length > 0,
       );
     } catch (error) {
-      return error instanceof PlaylistFileError;
+      return error instanceof PlaylistError;
     }
   });
 

@@ -19,7 +19,7 @@ afterEach(async () => {
 });
 
 /** Advances the fake timers until `promise` settles, and returns its result. */
-async function settle(promise) {
+async function advanceUntilSettled(promise) {
   let isSettled = false;
   const result = Promise.resolve(promise).finally(() => {
     isSettled = true;
@@ -51,7 +51,7 @@ export async function startPlaylistApp(serverOptions, platformOptions) {
   store.start();
   stopFunctions.push(store.stop, network.stop);
 
-  const dispatch = action => settle(store.dispatch(action));
+  const dispatch = action => advanceUntilSettled(store.dispatch(action));
   const withServices = callback =>
     dispatch((_, getState, services) => callback(services));
   await dispatch(addDeviceByUrl(server.descriptionUrl));

@@ -2,6 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import fs from 'node:fs';
 import { createNodeDatabase } from '../../../dev/database/createNodeDatabase';
 import { addTracksToQueue } from '../../../src/playback/queueThunks';
+import { FIRST_RETRY_DELAY_MS } from '../../../src/playlists/checkThunks';
+import { formatBackup } from '../../../src/playlists/files/backupFile';
 import { createFakeMediaServer } from '../../fakes/fakeMediaServer';
 import { createFakeNetwork } from '../../fakes/fakeNetwork';
 import { createFakePlatform } from '../../fakes/fakePlatform';
@@ -14,7 +16,10 @@ import {
   listRowTitles,
   performRowAction,
 } from '../../playlists/support/playlistScreens';
-import { createServerTrack } from '../../playlists/support/playlistTracks';
+import {
+  createServerTrack,
+  createTitles,
+} from '../../playlists/support/playlistTracks';
 import {
   advanceTime,
   findByRole,
@@ -168,6 +173,34 @@ test('the candidate that the user chooses replaces an ambiguous entry', async ()
   await advanceTime(2000);
 
   expect(renderer.getPlayedTitles()).toEqual(['Tide (Live)']);
+});
+
+test('a track that is back on its server loses its mark while the playlist is open', async () => {
+  const { attic } = await renderImportedPlaylist();
+  attic.removeTracks(({ title }) => title === 'Tide');
+  await tap(/^Evening,/);
+  await findText('Not on Attic · Skipped');
+
+  attic.addTracks([ATTIC_TRACKS[0]]);
+  await advanceTime(FIRST_RETRY_DELAY_MS);
+
+  expect(screen.queryByText('Not on Attic · Skipped')).toBeNull();
+});
+
+test('a restore shows its progress, then its playlists', async () => {
+  const platform = createFakePlatform({ database: createNodeDatabase() });
+  const tracks = createTitles(2000).map(title => createServerTrack(title));
+  const bytes = formatBackup([
+    { name: 'Evening', createdAtMs: 1, updatedAtMs: 1, tracks },
+  ]);
+  platform.files.setPickedFiles([{ name: 'backup.json', bytes }]);
+  await renderApp(platform);
+  await tap('Playlists', 'Import and back up');
+
+  fireEvent.press(await findByRole('button', 'Restore a backup'));
+
+  expect(await findText('Reading your backup')).toBeOnTheScreen();
+  expect(await findByRole('button', 'Evening, 2,000 tracks')).toBeOnTheScreen();
 });
 
 test('saving a mixed queue reports the skipped count', async () => {
