@@ -4,6 +4,7 @@ import { showMessage } from '../../src/messages/messagesSlice';
 import {
   nowPlayingVisibilityChanged,
   queueEnded,
+  trackStarted,
 } from '../../src/playback/playbackActions';
 import {
   selectIsQueueSuspended,
@@ -12,11 +13,12 @@ import {
 } from '../../src/playback/playbackSelectors';
 import { playTracks } from '../../src/playback/queueThunks';
 
-function findFailure(state) {
+function findFailure(state, isStopExpected) {
   if (selectIsQueueSuspended(state)) {
     return 'Another controller took over the renderer';
   }
   return {
+    stopped: isStopExpected ? null : 'Playback did not start',
     error: 'Playback failed',
     unknown: 'The renderer stopped answering',
   }[selectPlaybackStatus(state)];
@@ -43,8 +45,10 @@ function waitForQueueEnd(store, printStatus) {
   const listen = (matcher, effect) =>
     store.dispatch(addListener({ matcher, effect }));
   return new Promise((resolve, reject) => {
+    let hasTrackStarted = false;
     let hasQueueEnded = false;
     listen(showMessage.match, ({ payload }) => console.error(payload.text));
+    listen(trackStarted.match, () => (hasTrackStarted = true));
     listen(queueEnded.match, () => (hasQueueEnded = true));
     listen(
       () => true,
@@ -53,7 +57,10 @@ function waitForQueueEnd(store, printStatus) {
         cancelActiveListeners();
         await delay(0);
         printStatus(store.getState());
-        const failure = findFailure(store.getState());
+        const failure = findFailure(
+          store.getState(),
+          hasTrackStarted || hasQueueEnded,
+        );
         if (failure) {
           reject(new Error(failure));
         } else if (hasQueueEnded) {

@@ -1,7 +1,8 @@
 import { ROOT_OBJECT_ID } from '../lib/mediaObjects';
 import { cacheByService } from './cacheByService';
 import { parseDidl } from './didl/parseDidl';
-import { ignoreFault, UpnpInvalidResponseError } from './errors';
+import { ignoreRejection, UpnpInvalidResponseError } from './errors';
+import { MAX_XML_DEPTH } from './limits';
 import { readAllPages } from './readAllPages';
 import { hasCapability } from './searchCriteria';
 import { parseCommaSeparatedList, parseInteger, parseText } from './values';
@@ -44,13 +45,26 @@ export function parsePage(outputs, { startingIndex = 0, ...context }) {
   if (outputs.Result === undefined) {
     throw new UpnpInvalidResponseError('Response has no Result argument');
   }
-  const { objects, entryCount } = parseDidl(outputs.Result, context);
+  const { objects, entryCount, unreadableCount } = parseDidl(
+    outputs.Result,
+    context,
+  );
   if (entryCount === 0 && parseInteger(outputs.NumberReturned) > 0) {
     throw new UpnpInvalidResponseError(
       `Result has no objects, but NumberReturned=${outputs.NumberReturned}`,
     );
   }
   const totalCount = parseInteger(outputs.TotalMatches);
+  // Otherwise the container would look empty.
+  if (
+    startingIndex === 0 &&
+    unreadableCount > 0 &&
+    unreadableCount === Math.max(entryCount, totalCount)
+  ) {
+    throw new UpnpInvalidResponseError(
+      `Every object in Result is malformed or nested deeper than MAX_XML_DEPTH=${MAX_XML_DEPTH}`,
+    );
+  }
   const isTotalTooSmall =
     entryCount > 0 && totalCount < startingIndex + entryCount;
   return {
@@ -69,7 +83,7 @@ export function createContentDirectoryClient(invokeAction) {
       return parseCommaSeparatedList(outputs[outputName]);
     });
     return async description =>
-      (await ignoreFault(
+      (await ignoreRejection(
         readCapabilities(description.services.ContentDirectory),
       )) ?? [];
   }

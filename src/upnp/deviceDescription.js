@@ -29,6 +29,7 @@ import { parseXml } from './xml/parseXml';
 
 // Printable ASCII without quotes, since the type is sent in a header.
 const SERVICE_TYPE_PATTERN = /^urn:[\w.-]+:service:([\w.-]+)(?::[\d.]*)?$/;
+const STANDARD_TYPE_PATTERN = /^urn:(schemas-upnp-org|av-openhome-org):/;
 
 /** Returns `udn` with a lowercase "uuid:" prefix, so that UDNs compare equal. */
 export function normalizeUdn(udn) {
@@ -41,6 +42,15 @@ export function findOpenHomeService(services, name) {
   return service?.serviceType.startsWith('urn:av-openhome-org:')
     ? service
     : null;
+}
+
+/** A vendor's own service can have the name of a standard one. */
+function isPreferred(serviceType, earlierService) {
+  return (
+    !earlierService ||
+    (STANDARD_TYPE_PATTERN.test(serviceType) &&
+      !STANDARD_TYPE_PATTERN.test(earlierService.serviceType))
+  );
 }
 
 function parseServices(device, baseUrl, host) {
@@ -57,7 +67,7 @@ function parseServices(device, baseUrl, host) {
     const serviceType = getChildText(element, 'serviceType') ?? '';
     const name = SERVICE_TYPE_PATTERN.exec(serviceType)?.[1];
     const controlUrl = resolveServiceUrl(element, 'controlURL');
-    if (name && controlUrl && !services.has(name)) {
+    if (name && controlUrl && isPreferred(serviceType, services.get(name))) {
       services.set(name, {
         serviceType,
         controlUrl,

@@ -57,12 +57,24 @@ export function isPermanentFailure(error) {
       );
 }
 
+/**
+ * Resolves to null if the device answers `request` with a fault, an HTTP error
+ * or a malformed response. Still rejects if it does not answer.
+ */
+export function ignoreRejection(request) {
+  return ignoreErrorCodes(request, ['fault', 'httpStatus', 'invalidResponse']);
+}
+
 /** Resolves to null if `request` is rejected with a SOAP fault. */
-export async function ignoreFault(request) {
+export function ignoreFault(request) {
+  return ignoreErrorCodes(request, ['fault']);
+}
+
+async function ignoreErrorCodes(request, codes) {
   try {
     return await request;
   } catch (error) {
-    if (error.code !== 'fault') {
+    if (!codes.includes(error.code)) {
       throw error;
     }
     return null;

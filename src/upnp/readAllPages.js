@@ -1,4 +1,4 @@
-import { UpnpError } from './errors';
+import { ignoreFault, UpnpError } from './errors';
 import { MAX_CONTAINER_OBJECT_COUNT } from './limits';
 
 const DEFAULT_PAGE_SIZE = 200;
@@ -52,8 +52,16 @@ export async function readAllPages(
 
   let nextIndex = startingIndex;
   let previousCount = requestedCount;
+  let previousTotalCount = null;
   for (;;) {
-    const page = await requestPage(nextIndex);
+    const request = requestPage(nextIndex);
+    // Some servers answer an index past the end with a fault.
+    const page = await (nextIndex === previousTotalCount
+      ? ignoreFault(request)
+      : request);
+    if (!page) {
+      return;
+    }
     requestsByIndex.delete(nextIndex);
     const signature = getPageSignature(page);
     if (
@@ -82,5 +90,6 @@ export async function readAllPages(
       prefetchPages(nextIndex, page.returnedCount, page.totalCount);
     }
     previousCount = page.returnedCount;
+    previousTotalCount = page.totalCount;
   }
 }

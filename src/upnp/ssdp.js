@@ -4,6 +4,8 @@ import { getHost, resolveHttpUrl } from './urls';
 export const SCAN_DURATION_MS = 10000;
 // Well above the supported device count; bounds the work that a flood causes.
 export const MAX_RESPONSE_COUNT = 1024;
+// Lower, so that one flooding host leaves room for the others.
+export const MAX_RESPONSE_COUNT_PER_HOST = 512;
 
 const MULTICAST_ADDRESS = '239.255.255.250';
 const SSDP_PORT = 1900;
@@ -98,16 +100,22 @@ export async function discoverDevices(
   { localAddress, targetAddress = MULTICAST_ADDRESS, onResponse, signal },
 ) {
   const responseKeys = new Set();
+  const countsByAddress = new Map();
   const socket = await udp.openSocket({
     localAddress,
     onMessage(bytes, { address }) {
-      if (responseKeys.size >= MAX_RESPONSE_COUNT) {
+      const hostCount = countsByAddress.get(address) ?? 0;
+      if (
+        responseKeys.size >= MAX_RESPONSE_COUNT ||
+        hostCount >= MAX_RESPONSE_COUNT_PER_HOST
+      ) {
         return;
       }
       const response = parseSearchResponse(bytes.toString('utf8'), address);
       const key = response && `${response.udn} ${response.location}`;
       if (response && !responseKeys.has(key)) {
         responseKeys.add(key);
+        countsByAddress.set(address, hostCount + 1);
         onResponse(response);
       }
     },

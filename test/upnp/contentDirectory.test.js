@@ -1,3 +1,8 @@
+import {
+  createContentDirectoryClient,
+  parsePage,
+} from '../../src/upnp/createContentDirectoryClient';
+import { UpnpFaultError, UpnpHttpStatusError } from '../../src/upnp/errors';
 import { MAX_CONTAINER_OBJECT_COUNT } from '../../src/upnp/limits';
 import { readAllPages } from '../../src/upnp/readAllPages';
 import { describeFakeDevice } from '../drivers/support/connectFakeDevice';
@@ -63,6 +68,26 @@ describe('paging', () => {
     expect(await listAllIds()).toHaveLength(10);
   });
 
+  describe('with a fault after a full first page', () => {
+    function readPages(totalCount) {
+      const fetchPage = async ({ startingIndex }) => {
+        if (startingIndex > 0) {
+          throw new UpnpFaultError('Browse', 720, 'Cannot process');
+        }
+        return { objects: [{ objectId: '1' }], returnedCount: 10, totalCount };
+      };
+      return readAllPages(fetchPage, { requestedCount: 10 }, () => {});
+    }
+
+    test('ends if that page reached the total', async () => {
+      await expect(readPages(10)).resolves.toBeUndefined();
+    });
+
+    test('rejects if more objects should follow', async () => {
+      await expect(readPages(11)).rejects.toMatchObject({ code: 'fault' });
+    });
+  });
+
   test('reads a container of the maximum size', async () => {
     await expect(
       readContainerOfSize(MAX_CONTAINER_OBJECT_COUNT),
@@ -73,6 +98,27 @@ describe('paging', () => {
     await expect(
       readContainerOfSize(MAX_CONTAINER_OBJECT_COUNT + 1),
     ).rejects.toMatchObject({ code: 'limitExceeded' });
+  });
+});
+
+describe('an object that is nested too deeply', () => {
+  const DEEP_ITEM = `<item id="1">${'<a>'.repeat(100)}</item>`;
+  const parseItems = (...items) =>
+    parsePage(
+      {
+        Result: `<DIDL-Lite>${items.join('')}</DIDL-Lite>`,
+        TotalMatches: `${items.length}`,
+      },
+      {},
+    );
+
+  test('is left out of a page with other objects', () => {
+    const { objects } = parseItems(DEEP_ITEM, '<item id="2"></item>');
+    expect(objects).toMatchObject([{ objectId: '2' }]);
+  });
+
+  test('is an error when the container has no other object', () => {
+    expect(() => parseItems(DEEP_ITEM)).toThrow('MAX_XML_DEPTH');
   });
 });
 
@@ -120,6 +166,14 @@ describe('requests', () => {
     expect((await browse({ sortCriteria: '+dc:title' })).objects).toHaveLength(
       TRACK_COUNT,
     );
+  });
+
+  test('reads an HTTP error for a capability request as no capabilities', async () => {
+    const client = createContentDirectoryClient(async actionName => {
+      throw new UpnpHttpStatusError(actionName, 501);
+    });
+    const description = { services: { ContentDirectory: {} } };
+    expect(await client.getSearchCapabilities(description)).toEqual([]);
   });
 
   test('does not cache a failed capability request', async () => {

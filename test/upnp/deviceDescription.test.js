@@ -47,6 +47,18 @@ test('recognizes any service version', () => {
   expect(parseDevice({ version: 3 }).role).toBe('renderer');
 });
 
+test("prefers a standard service to a vendor's service of the same name", () => {
+  const services = ['vendor-com', 'av-openhome-org'].map(
+    domain => `<service><serviceType>urn:${domain}:service:Playlist:1</serviceType>
+      <controlURL>/${domain}</controlURL></service>`,
+  );
+  const xml = `<root><device><UDN>uuid:1</UDN>
+    <serviceList>${services.join('')}</serviceList></device></root>`;
+  expect(parseDeviceDescriptions(xml, DESCRIPTION_URL)[0].role).toBe(
+    'renderer',
+  );
+});
+
 test('lowercases the UDN prefix', () => {
   expect(parseDevice({ udn: 'UUID:Ab' }).udn).toBe('uuid:Ab');
 });

@@ -2,6 +2,7 @@ import { Buffer } from 'buffer';
 import {
   discoverDevices,
   MAX_RESPONSE_COUNT,
+  MAX_RESPONSE_COUNT_PER_HOST,
   parseSearchResponse,
   SCAN_DURATION_MS,
 } from '../../src/upnp/ssdp';
@@ -23,10 +24,10 @@ async function startScan({ send = jest.fn(async () => {}), ...options } = {}) {
   });
   await jest.advanceTimersByTimeAsync(0);
   const { onMessage } = udp.openSocket.mock.lastCall[0];
-  const answerAs = udn =>
+  const answerAs = (udn, address = SENDER) =>
     onMessage(
-      Buffer.from(buildResponse(`LOCATION: ${LOCATION}`, `USN: ${udn}`)),
-      { address: SENDER },
+      Buffer.from(buildResponse(`LOCATION: http://${address}/`, `USN: ${udn}`)),
+      { address },
     );
   return { scan, socket, onResponse, answerAs };
 }
@@ -113,8 +114,17 @@ describe('scan', () => {
   test('stops reporting in a flood', async () => {
     const { onResponse, answerAs } = await startScan();
     for (let index = 0; index <= MAX_RESPONSE_COUNT; index += 1) {
-      answerAs(`uuid:${index}`);
+      answerAs(`uuid:${index}`, `127.0.0.${2 + (index % 8)}`);
     }
     expect(onResponse).toHaveBeenCalledTimes(MAX_RESPONSE_COUNT);
+  });
+
+  test('reports another host after a flood from one', async () => {
+    const { onResponse, answerAs } = await startScan();
+    for (let index = 0; index <= MAX_RESPONSE_COUNT; index += 1) {
+      answerAs(`uuid:${index}`);
+    }
+    answerAs('uuid:other', '127.0.0.3');
+    expect(onResponse).toHaveBeenCalledTimes(MAX_RESPONSE_COUNT_PER_HOST + 1);
   });
 });

@@ -18,6 +18,7 @@ import {
 // Values of category_code: AV and stereo receivers; soundbar, mini and desktop systems.
 const RECEIVER_CATEGORIES = [1, 3];
 const SPEAKER_SYSTEM_CATEGORIES = [2, 5, 6];
+const UNSUPPORTED_REQUEST_CODE = 3;
 
 function getApiBaseUrl({ extensions, descriptionUrl, host }) {
   const { X_URLBase: urlBase, X_yxcControlURL: controlPath } = extensions;
@@ -82,7 +83,10 @@ export async function connectYamaha({ description, http }) {
     };
   } catch (error) {
     // A device without a working API is still a plain renderer.
-    if (isPermanentFailure(error)) {
+    if (
+      isPermanentFailure(error) ||
+      error.faultCode === UNSUPPORTED_REQUEST_CODE
+    ) {
       return null;
     }
     throw error;

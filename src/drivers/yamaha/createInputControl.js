@@ -1,4 +1,5 @@
 import { ignoreFault } from '../../upnp/errors';
+import { listEntries } from './parseFeatures';
 import { parseApiText } from './playInfo';
 import { readZoneStatus } from './zoneControls';
 
@@ -37,7 +38,9 @@ function getDefaultName(id) {
 export async function readNames(api) {
   const response = await ignoreFault(api.read('system/getNameText'));
   return (listName, id) =>
-    parseApiText(response?.[listName]?.find(entry => entry?.id === id)?.text);
+    parseApiText(
+      listEntries(response?.[listName]).find(entry => entry.id === id)?.text,
+    );
 }
 
 export async function prepareInputChange(api, features, id) {

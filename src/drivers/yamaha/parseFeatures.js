@@ -5,7 +5,8 @@
  * @property {{id: string, canRename: boolean, playInfoType: ?string}[]} inputs
  */
 
-function listEntries(value) {
+/** Returns the entries of a list in a response, whatever `value` is. */
+export function listEntries(value) {
   return Array.isArray(value) ? value.filter(Boolean) : [];
 }
 

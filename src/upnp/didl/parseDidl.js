@@ -53,7 +53,7 @@ function parseObjectElements(xml) {
  * out: unreadable entries, and items that are not audio.
  *
  * @param {{serverId?: string, baseUrl?: string, containerTitlePath?: string[]}} context
- * @returns {{objects: (Track|Container)[], entryCount: number}}
+ * @returns {{objects: (Track|Container)[], entryCount: number, unreadableCount: number}}
  */
 export function parseDidl(xml, context = {}) {
   assertNoEntityDeclarations(xml);
@@ -63,6 +63,7 @@ export function parseDidl(xml, context = {}) {
       .map(element => element && convertObject(element, context))
       .filter(Boolean),
     entryCount: elements.length,
+    unreadableCount: elements.filter(element => !element).length,
   };
 }
 

@@ -6,8 +6,9 @@ const REPEATED_CREATOR_PATTERN =
   /<dc:creator>([^<]*)<\/dc:creator>(?=(?:<[\w:]+>[^<]*<\/[\w:]+>){0,4}<upnp:artist>\1<)/g;
 // Elements are matched by local name, so a declaration has no effect.
 const ART_NAMESPACE_PATTERN = /(<upnp:albumArtURI[^<>]*?) xmlns:dlna="[^"<]*"/g;
+// A value ends at the next property tag, so unclosed tags are not rescanned.
 const PROPERTY_PATTERN =
-  /(<((?:dc|upnp):\w+)(?:\s[^<>]*[^/<>])?>)([^]{0,1000}?)(<\/\2>)/g;
+  /(<((?:dc|upnp):\w+)(?:\s[^<>]*[^/<>])?>)((?:(?!<(?:dc|upnp):)[^]){0,1000}?)(<\/\2>)/g;
 
 /**
  * Removes markup that cannot change the parsed objects. The XML parser's cost

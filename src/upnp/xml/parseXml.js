@@ -15,7 +15,8 @@ const TEXT_KEY = '#text';
 const ATTRIBUTES_KEY = ':@';
 
 const CDATA_PATTERN = /<!\[CDATA\[([^]*?)(?:\]\]>|$)/g;
-const LONG_TEXT_PATTERN = />([^<>]{12,})<\//g;
+// With `{12,}`, megabytes of text overflow the backtracking stack.
+const LONG_TEXT_PATTERN = />([^<>]{12}[^<>]*)<\//g;
 
 const parser = new XMLParser({
   preserveOrder: true,

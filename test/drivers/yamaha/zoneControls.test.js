@@ -100,3 +100,12 @@ test('selecting the streaming input does not link it', async () => {
   const { streaming } = await connectDevice({ inputId: 'spotify' });
   expect(await streaming.getLinkStatus()).toBe('notLinked');
 });
+
+test('a device that does not support getFeatures is a plain renderer', async () => {
+  const device = createFakeYamahaDevice();
+  device.overrideAction('system/getFeatures', { faultCode: 3 });
+  expect(await connectFakeDevice(device)).toMatchObject({
+    modelClass: 'networkPlayer',
+    output: expect.anything(),
+  });
+});

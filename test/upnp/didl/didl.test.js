@@ -174,3 +174,11 @@ describe('metadata', () => {
     },
   );
 });
+
+test('repairs an item after megabytes of unclosed properties', () => {
+  const page = parseItems(
+    buildItem('<dc:a>'.repeat(1000000)),
+    buildTitledItem('Ebb'),
+  );
+  expect(listTitles(page)).toEqual(['Ebb']);
+});

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { MAX_XML_DEPTH } from '../../../src/upnp/limits';
+import { MAX_RESPONSE_BYTES, MAX_XML_DEPTH } from '../../../src/upnp/limits';
 import { getAttribute } from '../../../src/upnp/xml/elements';
 import {
   escapeXml,
@@ -35,6 +35,11 @@ test('matches an undeclared prefix by local name', () => {
 
 test('ignores a byte order mark and trailing NULs', () => {
   expect(parseRoot('\ufeff<?xml version="1.0"?><a>b</a>\0\0').text).toBe('b');
+});
+
+test('reads text that fills a response of the maximum size', () => {
+  const length = MAX_RESPONSE_BYTES - '<a></a>'.length;
+  expect(parseRoot(`<a>${'x'.repeat(length)}</a>`).text.length).toBe(length);
 });
 
 test('accepts the maximum depth', () => {
