@@ -163,7 +163,7 @@
 
 /**
  * @typedef {object} RoomTuningControl
- * @property {() => Promise<{mode: string, measurement: {status: string, progressPercent: number, failureCause: ?string}}>} getStatus
+ * @property {() => Promise<{mode: string, hasMeasurement: boolean, measurement: {status: string, progressPercent: number, failureCause: ?string}}>} getStatus
  * @property {(mode: 'off'|'freeStanding'|'nearWall'|'corner'|'measured') => Promise} setMode
  * @property {Function} startMeasurement
  * @property {Function} cancelMeasurement

@@ -15,7 +15,10 @@ async function changeServer({ page }, callback) {
   await serverHandle.evaluate(callback, mediaHandle);
 }
 
-/** `steps` are button names to tap, server changes, and `{text}` to wait for. */
+/**
+ * Each step is a button name to tap, a server change, `{text}` to wait for,
+ * `{field, value}` to type or a `{viewport}` to apply.
+ */
 const createScene = (name, ...steps) => ({
   name: `server-${name}`,
   async run(preview) {
@@ -25,6 +28,8 @@ const createScene = (name, ...steps) => ({
         await changeServer(preview, step);
       } else if (step.text) {
         await preview.getText(step.text).waitFor();
+      } else if (step.viewport) {
+        await preview.page.setViewportSize(step.viewport);
       } else if (step.field) {
         await preview.page.getByLabel(step.field).last().fill(step.value);
       } else {
@@ -135,7 +140,7 @@ export const scenes = [
     ...ALBUM_EDITOR,
     server => server.overrideAction('UpdateObject', { delayMs: 2000 }),
     EDIT_GENRE,
-    'Save to server',
+    /^Save/,
     { text: 'Saving track 3' },
   ),
   createScene(
@@ -144,14 +149,14 @@ export const scenes = [
     server =>
       server.overrideAction('UpdateObject', { faultCode: 501, count: 2 }),
     EDIT_GENRE,
-    'Save to server',
+    /^Save/,
     { text: 'not saved' },
   ),
   createScene(
     'tags-invalid',
     ...TRACK_EDITOR,
     { field: 'Year', value: '19a5' },
-    'Save to server',
+    /^Save/,
   ),
   createScene(
     'tags-conflict',
@@ -161,8 +166,19 @@ export const scenes = [
         genre: 'Blues',
       }),
     EDIT_GENRE,
-    'Save to server',
+    /^Save/,
     { text: 'Changed on the server' },
   ),
+  {
+    ...createScene(
+      'tags-invalid-scrolled',
+      ...TRACK_EDITOR,
+      { field: 'Year', value: '19a5' },
+      { field: 'Title (required)', value: 'Last Tram' },
+      { viewport: { width: 320, height: 568 } },
+      /^Save/,
+    ),
+    sizeNames: ['320'],
+  },
   createScene('tags-discard', ...TRACK_EDITOR, EDIT_GENRE, /^Cancel$/),
 ];

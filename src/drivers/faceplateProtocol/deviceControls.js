@@ -1,4 +1,8 @@
-import { parsePositiveInteger, parseText } from '../../upnp/values';
+import {
+  parseBoolean,
+  parsePositiveInteger,
+  parseText,
+} from '../../upnp/values';
 import { parseCount, readEnum } from './outputValues';
 
 const TUNING_MODES = ['off', 'freeStanding', 'nearWall', 'corner', 'measured'];
@@ -17,6 +21,7 @@ export function createRoomTuningControl(invoke) {
       const outputs = await invoke('GetTuning');
       return {
         mode: readEnum(outputs, 'Mode', TUNING_MODES),
+        hasMeasurement: parseBoolean(outputs.HasMeasurement),
         measurement: {
           status: readEnum(outputs, 'MeasurementStatus', MEASUREMENT_STATUSES),
           progressPercent: parseCount(outputs.ProgressPercent, 100),

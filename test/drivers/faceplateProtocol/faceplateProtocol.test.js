@@ -65,6 +65,7 @@ test('a finished measurement sets the mode to measured', async () => {
 
   expect(await roomTuning.getStatus()).toEqual({
     mode: 'measured',
+    hasMeasurement: true,
     measurement: { status: 'done', progressPercent: 100, failureCause: null },
   });
 });

@@ -78,12 +78,14 @@ export function addRoomTuning(
       GetTuning: {
         outputs: [
           'Mode',
+          'HasMeasurement',
           'MeasurementStatus',
           'ProgressPercent',
           'FailureCause',
         ],
         handle: () => ({
           Mode: state.mode,
+          HasMeasurement: Number(hasMeasurement),
           MeasurementStatus: state.status,
           ProgressPercent: state.progressPercent,
           FailureCause: state.failureCause,

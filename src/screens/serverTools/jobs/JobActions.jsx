@@ -46,7 +46,7 @@ function CancelJobButton({ job, serverId }) {
         isVisible={isConfirming}
         title={`Cancel this ${job.kind}?`}
         message="Finished tracks stay in your library. The rest won’t be added."
-        cancelLabel="Keep going"
+        cancelLabel="Continue"
         confirmLabel={`Stop ${job.kind}`}
         isDestructive
         onConfirm={confirmCancel}

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Artwork } from '../../../components/media/Artwork';
-import { Badge } from '../../../components/media/FormatBadge';
+import { Badge } from '../../../components/ui/Badge';
 import { Card } from '../../../components/ui/Card';
 import { ProgressBar } from '../../../components/ui/ProgressBar';
 import { Text } from '../../../components/ui/Text';

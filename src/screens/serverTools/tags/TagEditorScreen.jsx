@@ -1,5 +1,5 @@
-import { useEffect, useRef, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { MediaArtwork } from '../../../components/library/MediaArtwork';
 import { PageTitle } from '../../../components/screen/PageTitle';
@@ -8,6 +8,7 @@ import { Button } from '../../../components/ui/Button';
 import { ButtonRow } from '../../../components/ui/ButtonRow';
 import { ProgressBar } from '../../../components/ui/ProgressBar';
 import { Text } from '../../../components/ui/Text';
+import { useLayout } from '../../../hooks/useLayout';
 import {
   formatAudioFormat,
   formatCount,
@@ -27,9 +28,11 @@ import { DiscardGuard } from './DiscardGuard';
 import { FailedTrackList, SaveFailureBanner } from './SaveFailures';
 import { TagFields } from './TagFields';
 import { useEditedTracks } from './useEditedTracks';
+import { useFormScroll } from './useFormScroll';
 import { useTagForm } from './useTagForm';
 
 const TITLE = 'Edit tags';
+const MIN_WIDTH_FOR_FULL_LABEL = 310;
 
 function describeScope({ kind, trackNumber }, tracks) {
   if (kind === 'track') {
@@ -85,8 +88,9 @@ function TagForm({ object, loadedTracks, navigation }) {
   const dispatch = useDispatch();
   const serverName = useServerName(object.serverId);
   const form = useTagForm(loadedTracks);
-  const inputsRef = useRef({});
-  const scrollRef = useRef(null);
+  const { contentWidth } = useLayout();
+  const { scrollRef, inputsRef, onFieldsLayout, revealResult } =
+    useFormScroll();
   const [closingRouteCount, setClosingRouteCount] = useState(0);
   const isAlbum = object.kind !== 'track';
   const tagNames = isAlbum ? ALBUM_TAG_NAMES : TRACK_TAG_NAMES;
@@ -100,22 +104,16 @@ function TagForm({ object, loadedTracks, navigation }) {
   }, [closingRouteCount, navigation]);
 
   async function submitForm() {
-    const invalidName = tagNames.find(name =>
-      form.invalidTagNames.includes(name),
-    );
-    if (invalidName) {
-      inputsRef.current[invalidName].focus();
-    } else {
-      Keyboard.dismiss();
-      scrollRef.current.scrollTo({ y: 0 });
-    }
+    revealResult(tagNames.find(name => form.invalidTagNames.includes(name)));
     if (await form.saveEdits()) {
       dispatch(showMessage({ text: `Saved to ${serverName}` }));
       setClosingRouteCount(countRoutesToClose(navigation, object, form.edits));
     }
   }
 
-  const saveLabel = isAlbum && hasFailures ? 'Retry' : 'Save to server';
+  const idleLabel =
+    contentWidth < MIN_WIDTH_FOR_FULL_LABEL ? 'Save' : 'Save to server';
+  const saveLabel = isAlbum && hasFailures ? 'Retry' : idleLabel;
   const footer = (
     <>
       {isAlbum && form.progress && <SaveProgress progress={form.progress} />}
@@ -136,7 +134,7 @@ function TagForm({ object, loadedTracks, navigation }) {
     <>
       <ServerScreen
         serverId={object.serverId}
-        title={TITLE}
+        title={object.title}
         footer={footer}
         banner={
           hasFailures && (
@@ -153,7 +151,12 @@ function TagForm({ object, loadedTracks, navigation }) {
             <FailedTrackList form={form} serverName={serverName} />
           )}
           <ObjectSummary object={object} firstTrack={form.tracks[0]} />
-          <TagFields form={form} tagNames={tagNames} inputsRef={inputsRef} />
+          <TagFields
+            form={form}
+            tagNames={tagNames}
+            inputsRef={inputsRef}
+            onLayout={onFieldsLayout}
+          />
           {isAlbum && (
             <AlbumTrackList
               tracks={form.tracks}
@@ -177,7 +180,7 @@ export function TagEditorScreen({ route, navigation }) {
     );
   }
   return (
-    <ServerScreen serverId={object.serverId} title={TITLE}>
+    <ServerScreen serverId={object.serverId} title={object.title}>
       <ScreenScrollView isForm>
         <PageTitle eyebrow={describeScope(object)} title={TITLE} />
         {error && (

@@ -13,7 +13,7 @@ export const TAG_LABELS = {
 const isNumeric = tagName => tagName === 'year' || tagName === 'trackNumber';
 
 /** The inputs for `tagNames`. `inputsRef` receives them by tag name. */
-export function TagFields({ form, tagNames, inputsRef }) {
+export function TagFields({ form, tagNames, inputsRef, onLayout }) {
   const numericNames = tagNames.filter(isNumeric);
 
   function renderField(tagName, props) {
@@ -39,7 +39,7 @@ export function TagFields({ form, tagNames, inputsRef }) {
   }
 
   return (
-    <View style={styles.fields}>
+    <View style={styles.fields} onLayout={onLayout}>
       {tagNames
         .filter(tagName => !isNumeric(tagName))
         .map(tagName =>
