@@ -25,7 +25,7 @@ import {
 import { applyObservation, hasPlausibleDuration, includesUri } from './session';
 import { handleTrackFailure } from './startPlayback';
 import { isObservedLate } from './timeouts';
-import { sendPendingCommands } from './transportCommands';
+import { sendPendingCommands, verifyEarlySeek } from './transportCommands';
 
 const getLastPositionSec = player =>
   getQueuePositionSec(player, player.runtime.session.measuredAtMs);
@@ -65,7 +65,10 @@ function continueSession(player, observation, changes) {
   const { runtime } = player;
   const wasConfirmed = runtime.session.isConfirmed;
   runtime.session = {
-    ...applyObservation(runtime.session, observation),
+    ...verifyEarlySeek(
+      applyObservation(runtime.session, observation),
+      observation,
+    ),
     ...changes,
   };
   if (runtime.session.deviceEntryId !== null) {

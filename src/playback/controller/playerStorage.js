@@ -43,6 +43,7 @@ export function createPlayerStorage(settingsStorage, deviceId) {
             isRestored: true,
             wasUnreachable: true,
             pendingSeekSec: null,
+            earlySeek: null,
             isPausePending: false,
           }
         : null,

@@ -42,6 +42,7 @@ export function getExtraPollDelayMs(session, advancesByItself, nowMs) {
       : getTrackEndDelayMs(overshootSec, advancesByItself);
   const isUnsettled =
     !session.isConfirmed ||
+    session.earlySeek !== null ||
     session.status === 'transitioning' ||
     session.stoppedAtMs !== null;
   const delayMs = Math.min(

@@ -45,6 +45,8 @@
  * @property {boolean} hasPlayed The device has reported it as playing.
  * @property {boolean} isConfirmed Its position has moved.
  * @property {?number} pendingSeekSec
+ * @property {?{positionSec: number, sentAtMs: number}} earlySeek Sent before
+ *   the track was confirmed, and not yet seen to have worked.
  * @property {boolean} isPausePending
  * @property {boolean} wasUnreachable A poll failed since `observedAtMs`.
  * @property {boolean} isRestored Read from storage and not yet observed.
@@ -118,6 +120,7 @@ export function createSession(item, sourceType, nowMs, overrides) {
     hasPlayed: false,
     isConfirmed: false,
     pendingSeekSec: null,
+    earlySeek: null,
     isPausePending: false,
     wasUnreachable: false,
     isRestored: false,

@@ -13,6 +13,8 @@ import { startPlayback } from './startPlayback';
 
 // A seek to the very end makes some devices stop with an error.
 const MIN_SEEK_REMAINDER_SEC = 1;
+const SEEK_VERIFICATION_DELAY_MS = 700;
+const SEEK_TOLERANCE_SEC = 2;
 
 const getObservedOutput = player =>
   requireOutput(player, getObservedSourceType(player));
@@ -42,6 +44,24 @@ async function sendExternalCommand(player, request, changes) {
   }
 }
 
+/**
+ * A device that is still opening a file may acknowledge a Seek and ignore it.
+ * Returns `session` with that Seek pending again, once.
+ */
+export function verifyEarlySeek(session, { positionSec, atMs }) {
+  const { earlySeek, settleUntilMs } = session;
+  if (!earlySeek || atMs - earlySeek.sentAtMs < SEEK_VERIFICATION_DELAY_MS) {
+    return session;
+  }
+  if (
+    positionSec > 0 &&
+    positionSec < earlySeek.positionSec - SEEK_TOLERANCE_SEC
+  ) {
+    return { ...session, pendingSeekSec: earlySeek.positionSec };
+  }
+  return atMs < settleUntilMs ? session : { ...session, earlySeek: null };
+}
+
 /** Devices refuse Seek and Pause until they play, so both wait in the session. */
 export async function sendPendingCommands(player) {
   const { runtime } = player;
@@ -49,6 +69,10 @@ export async function sendPendingCommands(player) {
   if (status === 'transitioning') {
     return;
   }
+  const earlySeek =
+    runtime.session.isConfirmed || runtime.session.earlySeek
+      ? null
+      : { positionSec: pendingSeekSec, sentAtMs: Date.now() };
   runtime.session = {
     ...runtime.session,
     pendingSeekSec: null,
@@ -57,6 +81,7 @@ export async function sendPendingCommands(player) {
   if (pendingSeekSec !== null && getObservedOutput(player).seek) {
     await sendSessionCommand(player, output => output.seek(pendingSeekSec), {
       positionSec: pendingSeekSec,
+      earlySeek,
     });
   }
   if (isPausePending && status === 'playing') {

@@ -230,7 +230,10 @@ export function unshuffleEntries(queue) {
   if (queue.unshuffledIds === null) {
     return queue;
   }
-  const entriesById = new Map(queue.entries.map(entry => [entry.id, entry]));
+  const entriesById = new Map();
+  for (const entry of queue.entries) {
+    entriesById.set(entry.id, entry);
+  }
   const entries = queue.unshuffledIds.map(id => entriesById.get(id));
   return { ...replaceEntries(queue, entries), unshuffledIds: null };
 }

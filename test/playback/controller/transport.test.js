@@ -88,6 +88,18 @@ test('a seek during the transition waits until the device plays', async () => {
   expect(renderer.getState().positionSec).toBeCloseTo(41, -0.3);
 });
 
+test('repeats a seek that the device ignored just after Play', async () => {
+  const { app, renderer, tracks } = await setUpPlayback();
+  jest.spyOn(renderer.transport, 'seek').mockImplementationOnce(() => {});
+  app.store.dispatch(playTracks({ tracks }));
+
+  await app.run(seekTo(40));
+  await advanceSeconds(5);
+
+  expect(renderer.getActions('Seek')).toHaveLength(2);
+  expect(renderer.getState().positionSec).toBeGreaterThan(40);
+});
+
 test('a seek while stopped sets where Play starts', async () => {
   const { app, renderer, tracks } = await setUpPlayback();
   await app.play(tracks.slice(0, 1));
