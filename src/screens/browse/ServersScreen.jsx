@@ -6,6 +6,7 @@ import ServerOff from 'lucide-react-native/icons/server-off';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
+import { ForgetEquipmentButton } from '../../components/device/ForgetEquipmentButton';
 import { Artwork } from '../../components/media/Artwork';
 import { PageTitle } from '../../components/screen/PageTitle';
 import { Screen } from '../../components/screen/Screen';
@@ -101,6 +102,7 @@ export function ServersScreen({ navigation }) {
             ))}
           </RowCard>
         )}
+        {onlineCount < servers.length && <ForgetEquipmentButton />}
         {servers.length === 0 && isScanning && <PlaceholderList rowCount={2} />}
         {servers.length === 0 && !isScanning && (
           <EmptyState
