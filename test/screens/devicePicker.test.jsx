@@ -132,3 +132,11 @@ describe('choosing another device while music plays', () => {
     expect(kitchen.getActions('Play')).toEqual([]);
   });
 });
+
+test('the first choice replaces the picker, so Back cannot return to it', async () => {
+  const platform = createEquipmentPlatform([
+    createFakeRenderer({ name: 'Study' }),
+  ]);
+  await renderAppWithDevice(platform, 'Study');
+  expect(screen.queryByRole('button', { name: 'Back' })).toBeNull();
+});

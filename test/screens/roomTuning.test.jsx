@@ -57,3 +57,19 @@ test('a failed measurement gives its cause', async () => {
   await advanceTime(MEASUREMENT_MS);
   expect(screen.getByText(/too noisy/)).toBeOnTheScreen();
 });
+
+test('no stored measurement is offered before the first one', async () => {
+  await openRoomTuning();
+  expect(screen.queryByRole('radio', { name: 'Last measurement' })).toBeNull();
+});
+
+test('the stored measurement can be chosen again after a placement', async () => {
+  const roomTuning = await openRoomTuning();
+  await tap('Measure');
+  await advanceTime(MEASUREMENT_MS + 1000);
+  for (const name of ['Corner', 'Last measurement']) {
+    fireEvent.press(getMode(name));
+    await advanceTime(500);
+  }
+  expect(roomTuning.getState().mode).toBe('measured');
+});

@@ -2,7 +2,27 @@ import { playDemoAlbum } from '../../preview/playDemoAlbum';
 
 const emptyNetwork = ({ demoNetwork }) => demoNetwork.setEmpty(true);
 
+async function openForgetSheet({ startWithDevice, evaluate, tap }) {
+  await startWithDevice();
+  await evaluate(({ demoNetwork: { devices }, platform }) => {
+    devices.kitchen.setBehavior('offline');
+    devices.studyServer.setBehavior('offline');
+    // Restarts the running scan, which has already seen both.
+    platform.setWifiConnected(false);
+    platform.setWifiConnected(true);
+  });
+  await tap('Change device', 'Forget old equipment');
+}
+
 export const scenes = [
+  { name: 'picker-forget-list', run: openForgetSheet },
+  {
+    name: 'picker-forget-question',
+    async run(preview) {
+      await openForgetSheet(preview);
+      await preview.tap('Forget Kitchen');
+    },
+  },
   {
     name: 'picker-list',
     async run({ start, getButton }) {

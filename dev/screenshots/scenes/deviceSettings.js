@@ -26,6 +26,14 @@ export const scenes = [
   },
   createTapScene('settings-room-measuring', 'Bedroom', 'Measure'),
   {
+    name: 'settings-room-measured',
+    async run(preview) {
+      await openSettings(preview, 'Bedroom');
+      await preview.tap('Measure');
+      await preview.getText('Measured for this room').waitFor();
+    },
+  },
+  {
     name: 'settings-room-failed',
     async run(preview) {
       await openSettings(preview, 'Bedroom', ({ demoNetwork }) =>

@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { ForgetEquipmentButton } from '../../components/device/ForgetEquipmentButton';
 import { PageTitle } from '../../components/screen/PageTitle';
 import { Banner } from '../../components/ui/Banner';
 import { RowCard } from '../../components/ui/Card';
@@ -65,6 +66,7 @@ export function DeviceList({ onChoose, onAddByAddress, onOpenPlaylists }) {
             onPress={onOpenPlaylists}
           />
         </RowCard>
+        <ForgetEquipmentButton />
       </View>
     </>
   );

@@ -1,14 +1,7 @@
-import ListMusic from 'lucide-react-native/icons/list-music';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
-import { Button } from '../../components/ui/Button';
-import { ButtonRow } from '../../components/ui/ButtonRow';
-import { IconButton } from '../../components/ui/IconButton';
-import { Spinner } from '../../components/ui/Spinner';
 import { hasCapability } from '../../devices/capabilities';
 import {
   selectActiveDeviceId,
@@ -19,17 +12,16 @@ import { activateDevice } from '../../devices/deviceThunks';
 import { scanNetwork } from '../../devices/discoveryThunks';
 import { PHONE_DEVICE } from '../../devices/phoneDevice';
 import { selectReachableDevices } from '../../devices/pickerSelectors';
-import { openSystemSettings } from '../../devices/linkingThunks';
 import {
   selectCurrentEntry,
   selectIsQueueSuspended,
   selectPlaybackStatus,
 } from '../../playback/playbackSelectors';
 import { moveQueueToDevice } from '../../playback/playbackThunks';
-import { sizes } from '../../theme/tokens';
 import { AddByAddressSheet } from './AddByAddressSheet';
 import { DeviceList } from './DeviceList';
 import { MoveQueueSheet } from './MoveQueueSheet';
+import { RefreshButton, ScanActions } from './ScanControls';
 import { ScanState } from './ScanState';
 
 /** 'list', or the scan status for which ScanState fills the screen. */
@@ -48,48 +40,6 @@ const selectIsQueuePlaying = state =>
   selectCurrentEntry(state) !== null &&
   !selectIsQueueSuspended(state) &&
   ['playing', 'transitioning'].includes(selectPlaybackStatus(state));
-
-function RefreshButton() {
-  const dispatch = useDispatch();
-  const { isConnected } = useSelector(selectNetworkState);
-  const isScanning = useSelector(selectScanStatus) === 'scanning';
-  return isScanning ? (
-    <View style={styles.spinner}>
-      <Spinner label="Looking for equipment" />
-    </View>
-  ) : (
-    <IconButton
-      icon={RefreshCw}
-      label="Scan again"
-      isDisabled={!isConnected}
-      onPress={() => dispatch(scanNetwork())}
-    />
-  );
-}
-
-function ScanActions({ status, onOpenPlaylists }) {
-  const dispatch = useDispatch();
-  return (
-    <ButtonRow>
-      <Button icon={ListMusic} label="Playlists" onPress={onOpenPlaylists} />
-      {status === 'denied' && (
-        <Button
-          variant="primary"
-          label="Open Settings"
-          onPress={() => dispatch(openSystemSettings())}
-        />
-      )}
-      {(status === 'finished' || status === 'failed') && (
-        <Button
-          variant="primary"
-          icon={RefreshCw}
-          label="Retry"
-          onPress={() => dispatch(scanNetwork())}
-        />
-      )}
-    </ButtonRow>
-  );
-}
 
 export function DevicePickerScreen({ navigation }) {
   const dispatch = useDispatch();
@@ -171,12 +121,3 @@ export function DevicePickerScreen({ navigation }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  spinner: {
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-});

@@ -7,6 +7,7 @@ import Speaker from 'lucide-react-native/icons/speaker';
 import ToggleRight from 'lucide-react-native/icons/toggle-right';
 import Wifi from 'lucide-react-native/icons/wifi';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ForgetEquipmentButton } from '../../components/device/ForgetEquipmentButton';
 import { Button } from '../../components/ui/Button';
 import { RowCard } from '../../components/ui/Card';
 import { CardRow } from '../../components/ui/CardRow';
@@ -128,6 +129,7 @@ export function ScanState({ status, onAddByAddress, onChoosePhone }) {
           label="Play on this phone"
           onPress={onChoosePhone}
         />
+        <ForgetEquipmentButton />
       </View>
     </View>
   );

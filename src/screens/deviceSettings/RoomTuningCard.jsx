@@ -1,28 +1,15 @@
 import Mic from 'lucide-react-native/icons/mic';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
-import { PressableScale } from '../../components/ui/PressableScale';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import { Text } from '../../components/ui/Text';
 import {
   cancelRoomMeasurement,
-  setRoomTuningMode,
   startRoomMeasurement,
 } from '../../devices/roomTuningThunks';
-import { useLayout } from '../../hooks/useLayout';
-import { radii } from '../../theme/tokens';
-import { createThemedStyles } from '../../theme/useTheme';
-import { RoomDrawing } from './RoomDrawing';
-
-const MODE_LABELS = {
-  off: 'Off',
-  freeStanding: 'Free-standing',
-  nearWall: 'Near wall',
-  corner: 'Corner',
-};
-const FOUR_COLUMN_MIN_WIDTH = 310;
+import { RoomModeTiles } from './RoomModeTiles';
 
 function getSubtitle({ mode, measurement, isInStandby }) {
   if (isInStandby) {
@@ -42,42 +29,12 @@ function describeFailure({ failureCause }) {
     : 'The measurement didn’t finish. Your setting is kept. Try again.';
 }
 
-function ModeTile({ mode, isSelected, isDisabled, style }) {
-  const dispatch = useDispatch();
-  const styles = useStyles();
-  const enabledColor = isSelected ? 'accent' : 'textSecondary';
-  return (
-    <PressableScale
-      role="radio"
-      aria-label={MODE_LABELS[mode]}
-      aria-checked={isSelected}
-      isDisabled={isDisabled}
-      onPress={() => dispatch(setRoomTuningMode(mode))}
-      style={[styles.tile, isSelected && !isDisabled && styles.selected, style]}
-    >
-      <RoomDrawing mode={mode} color={isDisabled ? 'outline' : enabledColor} />
-      <View style={styles.tileLabel}>
-        <Text
-          variant="numeric"
-          color={isDisabled ? 'textDisabled' : enabledColor}
-          isCentered
-        >
-          {MODE_LABELS[mode]}
-        </Text>
-      </View>
-    </PressableScale>
-  );
-}
-
 /** `roomTuning` is the device's status, or null before it is read. */
 export function RoomTuningCard({ roomTuning, isInStandby, isDisabled }) {
   const dispatch = useDispatch();
-  const styles = useStyles();
-  const { contentWidth, isLargeText } = useLayout();
-  const { mode, measurement } = roomTuning ?? {};
+  const { mode, hasMeasurement, measurement } = roomTuning ?? {};
   const isMeasuring = measurement?.status === 'measuring';
   const isLocked = isDisabled || isInStandby || roomTuning === null;
-  const hasTwoColumns = isLargeText || contentWidth < FOUR_COLUMN_MIN_WIDTH;
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
@@ -125,22 +82,16 @@ export function RoomTuningCard({ roomTuning, isInStandby, isDisabled }) {
           {describeFailure(measurement)}
         </Text>
       )}
-      <View role="radiogroup" style={styles.tiles}>
-        {Object.keys(MODE_LABELS).map(tileMode => (
-          <ModeTile
-            key={tileMode}
-            mode={tileMode}
-            isSelected={tileMode === mode}
-            isDisabled={isLocked || isMeasuring}
-            style={hasTwoColumns && styles.wideTile}
-          />
-        ))}
-      </View>
+      <RoomModeTiles
+        selectedMode={mode}
+        hasMeasurement={hasMeasurement}
+        isDisabled={isLocked || isMeasuring}
+      />
     </Card>
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   card: { padding: 12, gap: 10 },
   header: {
     flexDirection: 'row',
@@ -151,22 +102,4 @@ const useStyles = createThemedStyles(colors => ({
   titles: { flex: 1 },
   button: { paddingHorizontal: 16 },
   notice: { gap: 8, paddingHorizontal: 4 },
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  tile: {
-    flexGrow: 1,
-    flexBasis: '20%',
-    alignItems: 'center',
-    paddingTop: 8,
-    paddingBottom: 6,
-    paddingHorizontal: 4,
-    borderRadius: radii.field,
-    borderWidth: 1,
-    borderColor: colors.divider,
-  },
-  wideTile: { flexBasis: '40%' },
-  selected: {
-    borderColor: colors.accent,
-    backgroundColor: colors.surfaceAccent,
-  },
-  tileLabel: { minHeight: 34, justifyContent: 'center' },
-}));
+});

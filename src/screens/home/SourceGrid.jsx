@@ -1,22 +1,18 @@
-import { useNavigation } from '@react-navigation/native';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { getSourceIcon } from '../../components/device/sourceIcons';
 import { StreamingServiceSheet } from '../../components/device/StreamingServiceSheet';
-import { hasCapability } from '../../devices/capabilities';
 import {
-  selectActiveDeviceStatus,
   selectActiveSource,
+  selectConnectionStatus,
   selectSources,
 } from '../../devices/deviceSelectors';
-import { setPower, switchSource } from '../../devices/deviceThunks';
-import { readStatusField } from '../../devices/statusThunks';
 import { useLayout } from '../../hooks/useLayout';
-import { getSourceRoot } from '../../library/sourceRoot';
 import { SourceTile } from './SourceTile';
+import { useOpenSource } from './useOpenSource';
 
 const TILE_GAP = 8;
 const COLLAPSED_ROW_COUNT = 3;
@@ -42,59 +38,13 @@ function getLeadingSources(sources, count, activeSource) {
 }
 
 export function SourceGrid({ device }) {
-  const dispatch = useDispatch();
-  const navigation = useNavigation();
   const sources = useSelector(selectSources);
   const { maxTileCount, tileWidth } = useGrid(sources.length);
   const activeSource = useSelector(selectActiveSource);
-  const { connection, power } = useSelector(selectActiveDeviceStatus);
+  const connection = useSelector(selectConnectionStatus);
   const [isExpanded, setIsExpanded] = useState(false);
   const [isLinking, setIsLinking] = useState(false);
-
-  function browseSource({ type: sourceType, name: title }, serverId) {
-    const container = getSourceRoot({ sourceType, serverId, title });
-    navigation.navigate('Browse', { container });
-  }
-
-  async function browseDeviceMedia(source) {
-    // A device in standby reads neither its stick nor its disc.
-    if (power !== 'standby' || (await dispatch(setPower(device.id, 'on')))) {
-      browseSource(source, device.id);
-    }
-  }
-
-  // Without a session the input is silent, so the current music plays on.
-  async function openStreamingSource(source) {
-    const linkStatus = await dispatch(
-      readStatusField(device.id, 'streamingLinkStatus'),
-    ).catch(() => 'unknown');
-    if (linkStatus !== 'linked') {
-      setIsLinking(true);
-    } else if (await dispatch(switchSource(source))) {
-      navigation.navigate('NowPlaying');
-    }
-  }
-
-  function openSource(source) {
-    const { type } = source;
-    if (type === 'networkServer') {
-      navigation.navigate('Servers');
-    } else if (type === 'phone') {
-      browseSource(source, null);
-    } else if (
-      (type === 'usb' || type === 'cd') &&
-      hasCapability(device, type)
-    ) {
-      browseDeviceMedia(source);
-    } else if (
-      type === 'streaming' &&
-      hasCapability(device, 'streamingService')
-    ) {
-      openStreamingSource(source);
-    } else {
-      dispatch(switchSource(source));
-    }
-  }
+  const openSource = useOpenSource(device, () => setIsLinking(true));
 
   const isOverflowing = sources.length > maxTileCount;
   const shownSources =

@@ -5,7 +5,10 @@ import SlidersVertical from 'lucide-react-native/icons/sliders-vertical';
 import Unplug from 'lucide-react-native/icons/unplug';
 import { useDispatch, useSelector } from 'react-redux';
 import { Banner } from '../../components/ui/Banner';
-import { selectActiveDevice } from '../../devices/deviceSelectors';
+import {
+  selectActiveDevice,
+  selectConnectionStatus,
+} from '../../devices/deviceSelectors';
 import { setPower } from '../../devices/deviceThunks';
 import { PHONE_DEVICE_ID } from '../../devices/phoneDevice';
 import { selectTone, TONE_BANDS } from '../../devices/toneSelectors';
@@ -14,6 +17,7 @@ import { selectTone, TONE_BANDS } from '../../devices/toneSelectors';
 export function ToneLockBanner() {
   const dispatch = useDispatch();
   const device = useSelector(selectActiveDevice);
+  const connectionStatus = useSelector(selectConnectionStatus);
   const { target, lockReason, bands } = useSelector(selectTone);
   const missingBands = TONE_BANDS.filter(band => !bands.includes(band));
 
@@ -52,7 +56,7 @@ export function ToneLockBanner() {
       );
     case 'unreachable':
       // For the active device, the screen's reconnect banner says this.
-      return target.id === device.id ? null : (
+      return connectionStatus === 'unreachable' ? null : (
         <Banner
           icon={Unplug}
           title={`Can’t reach ${target.name}`}
