@@ -160,6 +160,18 @@ test('saved tracks are resolved before they are inserted', async () => {
   expect(listAudibleTracks(renderer)).toEqual(TITLES);
 });
 
+test('a track that was not found is inserted once the server has it again', async () => {
+  const { app, renderer, server, tracks } = await setUpDeviceQueue();
+  server.removeTracks(({ title }) => title === 'C');
+  await app.play(tracks.slice(0, 4), { isSaved: true });
+  expect(renderer.getQueuedTitles()).toEqual(['A', 'B', 'D']);
+
+  server.addTracks([{ title: 'C', trackNumber: 3, durationSec: 60 }]);
+  await advanceSeconds(250);
+
+  expect(listAudibleTracks(renderer)).toEqual(['A', 'B', 'C', 'D']);
+});
+
 test('an insert whose response is lost is not duplicated', async () => {
   const { app, renderer, tracks } = await setUpPlayingQueue(2);
   renderer.overrideAction('Insert', { dropsResponse: true, count: 1 });
