@@ -16,6 +16,9 @@ const TRACKS = [
   { title: '99 Steps', artist: 'Ines', album: 'Tides', durationSec: 120 },
 ];
 
+const PARTLY_KNOWN_M3U =
+  'Tides/Ebb.flac\n#EXTINF:305,Other - Jóga\nx.mp3\nJóga.flac';
+
 const createPhoneFiles = () =>
   createFakeFiles({
     initialFiles: {
@@ -111,13 +114,15 @@ describe.each(['minidlna', 'gerbera'])('on a server like %s', profile => {
     expect(problems).toMatchObject([{ status: 'ambiguous' }]);
   });
 
-  test('lists what was not found and keeps the order of the rest', async () => {
-    const text = 'Tides/Ebb.flac\n#EXTINF:305,Other - Jóga\nx.mp3\nJóga.flac';
+  test('keeps the order of the tracks around one that was not found', async () => {
+    const { tracks } = await importText(await startApp(), PARTLY_KNOWN_M3U);
 
-    const { name, tracks, problems } = await importText(await startApp(), text);
-
-    expect(name).toBe('Road trip');
     expect(tracks).toMatchObject([TRACKS[1], TRACKS[0]]);
+  });
+
+  test('lists what was not found', async () => {
+    const { problems } = await importText(await startApp(), PARTLY_KNOWN_M3U);
+
     expect(problems).toEqual([
       {
         lineNumber: 3,
@@ -142,6 +147,14 @@ test('a choice for one undecided entry leaves another of that title undecided', 
     { resolutionStatus: 'resolved', track: candidates[0] },
     { resolutionStatus: 'ambiguous' },
   ]);
+});
+
+test('names the playlist after its file', async () => {
+  const app = await startPlaylistApp({ tracks: TRACKS });
+
+  const { name } = await importText(app, 'Jóga.flac', 'Road trip.m3u');
+
+  expect(name).toBe('Road trip');
 });
 
 test('matches a phone file by its path', async () => {
@@ -243,6 +256,12 @@ describe('our own export on another phone', () => {
     return { tracks, file: app.platform.sharing.sharedFiles[0] };
   }
 
+  test('has a file name without reserved characters', async () => {
+    const { file } = await exportMixedPlaylist();
+
+    expect(file.fileName).toBe('AC DC best.m3u8');
+  });
+
   test('imports whole', async () => {
     const { tracks, file } = await exportMixedPlaylist();
     const otherApp = await startPlaylistApp(
@@ -252,7 +271,6 @@ describe('our own export on another phone', () => {
 
     const result = await importText(otherApp, file.text, file.fileName);
 
-    expect(file.fileName).toBe('AC DC best.m3u8');
     expect(result).toMatchObject({ name: 'AC/DC: best', tracks, problems: [] });
   });
 

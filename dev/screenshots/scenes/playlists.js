@@ -1,3 +1,5 @@
+import { formatBackup } from '../../../src/playlists/files/backupFile';
+
 const ROAD_TRIP_M3U = [
   '#EXTM3U',
   '#EXTINF:308,Ines Marlowe Trio - Salt Meadow',
@@ -36,6 +38,21 @@ async function importFile(preview, bytes, arrange) {
     { name: 'Road trip.m3u', bytes },
   );
   await preview.tap('Import and back up', 'Import a playlist');
+}
+
+async function restoreBackup(preview) {
+  await openPlaylists(preview);
+  const playlist = {
+    name: 'Sunday',
+    createdAtMs: 0,
+    updatedAtMs: 0,
+    tracks: [],
+  };
+  await preview.evaluate(
+    ({ platform }, file) => platform.files.setPickedFiles([file]),
+    { name: 'backup.json', bytes: formatBackup([playlist]) },
+  );
+  await preview.tap('Import and back up', 'Restore a backup');
 }
 
 function switchOffStudyServer({ demoNetwork }) {
@@ -150,6 +167,7 @@ export const scenes = [
     preview => importFile(preview, [0x42, 0x6a, 0xf6, 0x72, 0x6b]),
     'UTF-8',
   ),
+  createScene('playlists-restore-result', restoreBackup, 'Backup restored'),
   createScene(
     'playlist-detail',
     tapAfter(

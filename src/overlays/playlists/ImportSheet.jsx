@@ -18,12 +18,15 @@ const TITLES_BY_PHASE = {
   saving: 'Saving',
 };
 
-function getTitle({ progress, errorText, playlistId, name }) {
+function getTitle({ progress, errorText, restoredCount, playlistId, name }) {
   if (progress) {
     return TITLES_BY_PHASE[progress.phase];
   }
   if (errorText) {
     return 'Nothing was imported';
+  }
+  if (restoredCount !== undefined) {
+    return restoredCount > 0 ? 'Backup restored' : 'Nothing to restore';
   }
   return playlistId ? `Imported “${name}”` : 'No tracks found';
 }
@@ -57,8 +60,8 @@ function describeProblem({ lineNumber, status, isKept }) {
 }
 
 /**
- * Shows the `state` of an import or a restore: `{progress}`, `{errorText}`, or the result of
- * `importPlaylist`. Null hides it; closing it cancels a running import.
+ * Shows `state`: `{progress}`, or the result of `importPlaylist` or
+ * `restorePlaylists`. Null hides it; closing it cancels one that is running.
  */
 export function ImportSheet({ state, onOpenPlaylist, onClose }) {
   return (
@@ -71,7 +74,7 @@ export function ImportSheet({ state, onOpenPlaylist, onClose }) {
       {state && !state.progress && (
         <SheetSection>
           <Text color="textSecondary">
-            {state.errorText ?? describeResult(state)}
+            {state.errorText ?? state.summaryText ?? describeResult(state)}
           </Text>
           <ButtonRow>
             <Button label="Done" onPress={onClose} />

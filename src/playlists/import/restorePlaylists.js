@@ -1,7 +1,6 @@
 import { selectMediaServers } from '../../devices/deviceSelectors';
 import { sleep } from '../../lib/async';
 import { formatCount } from '../../lib/formatting';
-import { showMessage } from '../../messages/messagesSlice';
 import { describePlaylistError } from '../describePlaylistError';
 import {
   createBackupTooLargeError,
@@ -79,14 +78,14 @@ function describeRestore(restoredCount, skippedCount) {
   }
   const text = `Restored ${formatCount(restoredCount, 'playlist')}`;
   return skippedCount === 0
-    ? text
+    ? `${text}.`
     : `${text}. ${skippedCount} ${skippedCount === 1 ? 'was' : 'were'} already here.`;
 }
 
 /**
  * Adds the playlists of the backup that the user picks, in one transaction. It
- * never changes a stored playlist. Resolves with `{errorText}`, or with null
- * when it has finished or was cancelled.
+ * never changes a stored playlist. Resolves with null when cancelled, with
+ * `{errorText}`, or with `{restoredCount, summaryText}`.
  */
 export function restorePlaylists({ signal, onProgress } = {}) {
   return async (dispatch, getState, services) => {
@@ -116,10 +115,10 @@ export function restorePlaylists({ signal, onProgress } = {}) {
       onProgress?.({ phase: 'saving', completedCount: totalCount, totalCount });
       await sleep(RENDER_DELAY_MS);
       await dispatch(saveDrafts(drafts));
-      const skippedCount = backupPlaylists.length - drafts.length;
-      const text = describeRestore(drafts.length, skippedCount);
-      dispatch(showMessage({ text }));
-      return null;
+      const restoredCount = drafts.length;
+      const skippedCount = backupPlaylists.length - restoredCount;
+      const summaryText = describeRestore(restoredCount, skippedCount);
+      return { restoredCount, summaryText };
     } catch (error) {
       return { errorText: describePlaylistError(error) };
     }

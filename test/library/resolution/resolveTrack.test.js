@@ -149,10 +149,10 @@ describe.each(['minidlna', 'gerbera'])('on a server like %s', profile => {
     const tracks = [{ ...TIDES[0], sizeBytes: 100 }, TIDES[1]];
     const { server, resolve } = await setUp(tracks, TIDES_PATH);
     server.removeTracks(track => track.title === 'Ebb');
-    const midScanResolution = await resolve();
+    expect((await resolve()).status).toBe('notFound');
+
     server.addTracks([tracks[0]]);
 
-    expect(midScanResolution.status).toBe('notFound');
     expect((await resolve()).status).toBe('resolved');
   });
 

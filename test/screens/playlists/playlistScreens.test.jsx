@@ -187,7 +187,7 @@ test('a track that is back on its server loses its mark while the playlist is op
   expect(screen.queryByText('Not on Attic · Skipped')).toBeNull();
 });
 
-test('a restore shows its progress, then its playlists', async () => {
+test('a restore shows its progress, then its result', async () => {
   const platform = createFakePlatform({ database: createNodeDatabase() });
   const tracks = createTitles(2000).map(title => createServerTrack(title));
   const bytes = formatBackup([
@@ -200,7 +200,7 @@ test('a restore shows its progress, then its playlists', async () => {
   fireEvent.press(await findByRole('button', 'Restore a backup'));
 
   expect(await findText('Reading your backup')).toBeOnTheScreen();
-  expect(await findByRole('button', 'Evening, 2,000 tracks')).toBeOnTheScreen();
+  expect(await findText('Restored 1 playlist.')).toBeOnTheScreen();
 });
 
 test('saving a mixed queue reports the skipped count', async () => {
