@@ -1,8 +1,11 @@
 import { activateDevice } from '../../src/devices/deviceThunks';
 import { addDeviceByUrl } from '../../src/devices/discoveryThunks';
 import { selectQueueEntries } from '../../src/playback/playbackSelectors';
+import { cycleRepeat } from '../../src/playback/queueThunks';
 import { playPlaylist } from '../../src/playlists/playPlaylist';
+import { createFakeOpenHomeRenderer } from '../fakes/fakeOpenHomeRenderer';
 import { createFakeRenderer } from '../fakes/fakeRenderer';
+import { createAlbumTracks } from '../fakes/mediaServer/tracks';
 import { startPlaylistApp } from './support/startPlaylistApp';
 
 /** Plays a playlist of `trackCount` entries from a server that was rebuilt. */
@@ -34,3 +37,33 @@ test('5,000 tracks start after as few server requests as 50', async () => {
     await playRebuiltPlaylist(50),
   );
 });
+
+test.each([
+  ['an AVTransport renderer', createFakeRenderer],
+  ['an OpenHome renderer', createFakeOpenHomeRenderer],
+])(
+  'a repeating playlist on %s plays a missing track once it is back',
+  async (description, createRenderer) => {
+    const tracks = createAlbumTracks(['Ebb', 'Flood', 'Slack'], {
+      durationSec: 30,
+    });
+    const app = await startPlaylistApp({ tracks });
+    const renderer = app.network.addDevice(createRenderer({ name: 'Study' }));
+    const [device] = await app.dispatch(
+      addDeviceByUrl(renderer.descriptionUrl),
+    );
+    await app.dispatch(activateDevice(device.id));
+    const playlistId = await app.createOpenPlaylist(
+      await app.browseTracks(['Album', 'Test Album']),
+    );
+    app.server.removeTracks(({ title }) => title === 'Flood');
+    await app.dispatch(playPlaylist({ playlistId }));
+    await app.dispatch(cycleRepeat());
+    await jest.advanceTimersByTimeAsync(40000);
+
+    app.server.addTracks([tracks[1]]);
+    await jest.advanceTimersByTimeAsync(180000);
+
+    expect(renderer.getPlayedTitles()).toContain('Flood');
+  },
+);
