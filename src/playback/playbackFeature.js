@@ -6,6 +6,7 @@ import {
   selectIsAppActive,
   selectMediaServers,
 } from '../devices/deviceSelectors';
+import { createChangePredicate } from '../lib/createChangePredicate';
 import { libraryChanged } from '../library/libraryActions';
 import { createPlaybackController } from './controller/createPlaybackController';
 import { startPlaybackPersistence } from './playbackPersistence';
@@ -17,17 +18,12 @@ import {
 import { playbackReducer } from './playbackSlice';
 import { queueReducer } from './queue/queueSlice';
 
-const whenChanged =
-  (...selectors) =>
-  (action, state, previousState) =>
-    selectors.some(select => select(state) !== select(previousState));
-
 function followDevice({ getState, services, startListening }) {
   const { playbackController } = services;
   const { getPlayer } = playbackController;
 
   startListening({
-    predicate: whenChanged(selectActiveDeviceId),
+    predicate: createChangePredicate(selectActiveDeviceId),
     effect: () =>
       playbackController.attachDevice(
         selectActiveDeviceId(getState()),
@@ -45,15 +41,15 @@ function followDevice({ getState, services, startListening }) {
     },
   });
   startListening({
-    predicate: whenChanged(selectIsAppActive),
+    predicate: createChangePredicate(selectIsAppActive),
     effect: () => getPlayer().poller.refreshNow(),
   });
   startListening({
-    predicate: whenChanged(selectIsNowPlayingVisible),
+    predicate: createChangePredicate(selectIsNowPlayingVisible),
     effect: () => getPlayer().poller.reschedule(),
   });
   startListening({
-    predicate: whenChanged(
+    predicate: createChangePredicate(
       state => selectActiveDeviceStatus(state).power,
       state => selectActiveDeviceStatus(state).activeInputId,
     ),
@@ -65,7 +61,7 @@ function followQueue({ services, startListening }) {
   const { getPlayer } = services.playbackController;
 
   startListening({
-    predicate: whenChanged(
+    predicate: createChangePredicate(
       selectQueue,
       selectSleepTimer,
       state => selectActiveDevicePreferences(state).isGaplessEnabled,
@@ -83,7 +79,7 @@ function followQueue({ services, startListening }) {
       getPlayer().preparer.invalidateServer(payload.serverId ?? null),
   });
   startListening({
-    predicate: whenChanged(selectMediaServers),
+    predicate: createChangePredicate(selectMediaServers),
     effect: (action, { getState, getOriginalState }) => {
       const previousServers = getOriginalState().mediaServers;
       for (const { id, baseUrl, online } of selectMediaServers(getState())) {

@@ -1,10 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createEquipmentPlatform } from '../devices/support/createEquipmentPlatform';
 import { createFakeRenderer } from '../fakes/fakeRenderer';
 import { createFakeYamahaDevice } from '../fakes/fakeYamahaDevice';
 import {
   advanceTime,
   findText,
+  renderApp,
   renderAppWithDevice,
   tap,
 } from '../support/renderApp';
@@ -77,4 +78,45 @@ test('Change source on a locked Tone screen unlocks the faders', async () => {
   fireEvent.press(screen.getByRole('radio', { name: 'Phono' }));
   await advanceTime(500);
   expect(screen.getByRole('adjustable', { name: 'Bass' })).toBeEnabled();
+});
+
+test('a slow wake for USB does not navigate once the user has left Home', async () => {
+  const device = await renderHome({ power: 'standby' });
+  device.overrideAction('main/setPower', { delayMs: 3000 });
+  await tap('USB', 'Menu', 'Device settings');
+  await advanceTime(3000);
+  expect(
+    screen.getByRole('heading', { name: 'Device settings' }),
+  ).toBeOnTheScreen();
+});
+
+describe('a revoked local network permission', () => {
+  async function relaunchWithoutPermission() {
+    const platform = createEquipmentPlatform(
+      [createFakeRenderer({ name: 'Study' })],
+      { os: 'ios' },
+    );
+    const app = await renderAppWithDevice(platform, 'Study');
+    await app.stop();
+    platform.setLocalNetworkPermission('denied');
+    await renderApp(platform);
+    return platform;
+  }
+
+  test('leads to the system settings', async () => {
+    const platform = await relaunchWithoutPermission();
+    await tap('Open Settings');
+    expect(platform.linking.settingsOpenCount).toBe(1);
+  });
+
+  test('reconnects on return after it is granted', async () => {
+    const platform = await relaunchWithoutPermission();
+    act(() => {
+      platform.setAppState('background');
+      platform.setLocalNetworkPermission('granted');
+      platform.setAppState('active');
+    });
+    await advanceTime(500);
+    expect(screen.getByRole('adjustable', { name: 'Volume' })).toBeEnabled();
+  });
 });

@@ -59,6 +59,18 @@ export const scenes = [
     },
   },
   {
+    name: 'home-permission-denied',
+    async run({ startWithDevice, evaluate, getButton }) {
+      await startWithDevice();
+      await evaluate(({ platform }) => {
+        platform.setLocalNetworkPermission('denied');
+        platform.setWifiConnected(false);
+        platform.setWifiConnected(true);
+      });
+      await getButton('Open Settings').waitFor();
+    },
+  },
+  {
     name: 'home-wifi-off',
     async run({ startWithDevice, evaluate }) {
       await startWithDevice();

@@ -6,8 +6,10 @@ import {
   selectActiveDevice,
   selectConnectionStatus,
   selectNetworkState,
+  selectScanStatus,
 } from '../../devices/deviceSelectors';
 import { PHONE_DEVICE_ID } from '../../devices/phoneDevice';
+import { PermissionBanner } from '../device/PermissionBanner';
 import { Banner } from '../ui/Banner';
 
 /** Explains why the active device cannot be controlled, if it cannot. */
@@ -16,6 +18,7 @@ export function ConnectionBanner({ style }) {
   const device = useSelector(selectActiveDevice);
   const connectionStatus = useSelector(selectConnectionStatus);
   const { isConnected } = useSelector(selectNetworkState);
+  const isPermissionDenied = useSelector(selectScanStatus) === 'denied';
   if (!device || device.id === PHONE_DEVICE_ID) {
     return null;
   }
@@ -31,6 +34,9 @@ export function ConnectionBanner({ style }) {
   }
   if (connectionStatus !== 'unreachable') {
     return null;
+  }
+  if (isPermissionDenied) {
+    return <PermissionBanner style={style} />;
   }
   return (
     <Banner
