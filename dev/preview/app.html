@@ -37,6 +37,10 @@
       input:focus {
         outline: none;
       }
+      [data-scaled-text] {
+        font-size: var(--font-size) !important;
+        line-height: var(--line-height) !important;
+      }
       /* A stack screen under display: none has no size, so FlashList would
          render every row and lose its scroll position. */
       #root [aria-hidden='true'][style*='display: none'] {
@@ -47,6 +51,11 @@
   </head>
   <body>
     <div id="root"></div>
-    <script src="/dev/preview/index.bundle?platform=web&dev=true"></script>
+    <script>
+      const isDev = new URLSearchParams(location.search).get('dev') !== 'false';
+      const script = document.createElement('script');
+      script.src = `/dev/preview/index.bundle?platform=web&dev=${isDev}&minify=false`;
+      document.body.append(script);
+    </script>
   </body>
 </html>

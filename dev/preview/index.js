@@ -9,11 +9,15 @@ import { createDemoNetwork } from '../demo/createDemoNetwork';
 import { createDemoPhoneFiles } from '../demo/phoneFiles/createDemoPhoneFiles';
 import { seedDemoPlaylists } from '../demo/seedDemoPlaylists';
 import { createBrowserKeyValueStore } from './browserKeyValueStore';
+import { getComponentProps } from './getComponentProps';
 import { mountPanel } from './panel/mountPanel';
+import { simulateFontScale } from './simulateFontScale';
 
 const query = new URLSearchParams(window.location.search);
 // iOS has the most states to show: it alone asks for the local network.
 const os = query.get('os') ?? 'ios';
+const fontScale = Number(query.get('fontScale') ?? 1);
+const rootElement = document.getElementById('root');
 const demoNetwork = createDemoNetwork({ artBaseUrl: window.location.origin });
 const platform = createFakePlatform({
   network: demoNetwork.network,
@@ -33,7 +37,7 @@ function start() {
     () => () => createElement(App, { store, navigationRef: navigation }),
   );
   AppRegistry.runApplication('Faceplate', {
-    rootTag: document.getElementById('root'),
+    rootTag: rootElement,
   });
 }
 
@@ -41,11 +45,22 @@ const seedPlaylists = () =>
   window.preview.store.dispatch(seedDemoPlaylists(demoNetwork));
 
 // Browser tests and screenshots arrange the equipment through this object.
-window.preview = { demoNetwork, platform, navigation, start, seedPlaylists };
+window.preview = {
+  demoNetwork,
+  platform,
+  navigation,
+  start,
+  seedPlaylists,
+  getComponentProps,
+};
+
+if (fontScale !== 1) {
+  simulateFontScale(rootElement, fontScale);
+}
 
 const panelElement = window.parent.document.getElementById('panel');
 if (panelElement) {
-  mountPanel(panelElement, { demoNetwork, platform });
+  mountPanel(panelElement, { demoNetwork, platform, seedPlaylists });
 }
 
 if (!query.has('deferStart')) {

@@ -5,12 +5,13 @@ const DRAG_STEP_COUNT = 12;
 
 /**
  * Opens a fresh install of the preview in a new page of `browser`, for browser
- * tests and screenshots. `consoleErrors` collects what the page reports.
+ * tests and screenshots. `consoleErrors` collects what the page reports; the
+ * production bundle (`isDev` false) is faster but omits React's warnings.
  */
 export async function openPreview(
   browser,
   baseUrl,
-  { os = 'ios', ...contextOptions } = {},
+  { os = 'ios', isDev = true, fontScale = 1, ...contextOptions } = {},
 ) {
   const context = await browser.newContext({
     viewport: PHONE_VIEWPORT,
@@ -35,7 +36,9 @@ export async function openPreview(
    * receives `window.preview`, as does the argument of `evaluate`.
    */
   async function start(prepare) {
-    await page.goto(`${baseUrl}/app?deferStart&os=${os}`);
+    await page.goto(
+      `${baseUrl}/app?deferStart&os=${os}&dev=${isDev}&fontScale=${fontScale}`,
+    );
     if (prepare) {
       await evaluate(prepare);
     }

@@ -2,7 +2,6 @@ const path = require('node:path');
 const Metro = require('metro');
 
 const HOST = '127.0.0.1';
-const BUNDLE_PATH = '/dev/preview/index.bundle?platform=web&dev=true';
 
 function reportBuildError(event) {
   if (event.type === 'bundling_error') {
@@ -11,10 +10,21 @@ function reportBuildError(event) {
 }
 
 /**
- * Serves the preview on loopback and builds its bundle. `port` 0 selects a free
- * port. Returns `{url, stop}`.
+ * Builds the development or the production bundle on the server at `baseUrl`.
+ * A first build outlasts the timeout of a page load, so this precedes one.
  */
-async function startPreviewServer({ port = 0 } = {}) {
+async function buildBundle(baseUrl, { isDev }) {
+  const response = await fetch(
+    `${baseUrl}/dev/preview/index.bundle?platform=web&dev=${isDev}&minify=false`,
+  );
+  await response.arrayBuffer();
+}
+
+/**
+ * Serves the preview on loopback and builds the bundle that `isDev` selects.
+ * `port` 0 selects a free port. Returns `{url, stop}`.
+ */
+async function startPreviewServer({ port = 0, isDev = true } = {}) {
   const config = await Metro.loadConfig({
     config: path.join(__dirname, 'metro.config.js'),
   });
@@ -33,10 +43,8 @@ async function startPreviewServer({ port = 0 } = {}) {
     return new Promise(resolve => httpServer.close(resolve));
   }
 
-  // The first request builds the bundle, which outlasts a page load's timeout.
-  const response = await fetch(url + BUNDLE_PATH);
-  await response.arrayBuffer();
+  await buildBundle(url, { isDev });
   return { url, stop };
 }
 
-module.exports = { startPreviewServer };
+module.exports = { buildBundle, startPreviewServer };

@@ -1,10 +1,11 @@
-// Usage: npm run screenshots -- [--sizes 390,320,tablet] [--scale 2] [prefix...]
+// Usage: npm run screenshots -- [--sizes 390,320,tablet] [--scale 2]
+//   [--font-scale 2] [--jobs 2] [prefix...]
 // PREVIEW_URL names a running preview server to use in place of a new one.
 import fs from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { launchBrowser } from '../preview/launchBrowser';
-import { startPreviewServer } from '../preview/previewServer';
+import { buildBundle, startPreviewServer } from '../preview/previewServer';
 import { captureScene } from './captureScene';
 
 const SCENES_DIRECTORY = path.join(__dirname, 'scenes');
@@ -22,33 +23,50 @@ function loadScenes(prefixes) {
     );
 }
 
+function reportScene(scene, errors) {
+  console.log(`${errors.length === 0 ? 'ok' : 'FAILED'} ${scene.name}`);
+  for (const error of new Set(errors)) {
+    console.error(error.slice(0, 1000));
+    process.exitCode = 1;
+  }
+}
+
 async function captureScreenshots() {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
     options: {
       sizes: { type: 'string', default: '390,320,tablet' },
       scale: { type: 'string', default: '1' },
+      'font-scale': { type: 'string', default: '1' },
+      jobs: { type: 'string', default: '2' },
     },
   });
-  const scenes = loadScenes(positionals);
-  const server = process.env.PREVIEW_URL ? null : await startPreviewServer();
+  const server = process.env.PREVIEW_URL
+    ? null
+    : await startPreviewServer({ isDev: false });
+  const baseUrl = server?.url ?? process.env.PREVIEW_URL;
+  await buildBundle(baseUrl, { isDev: false });
   const browser = await launchBrowser();
+  const options = {
+    browser,
+    baseUrl,
+    outputDirectory: OUTPUT_DIRECTORY,
+    sizeNames: values.sizes.split(','),
+    scale: Number(values.scale),
+    fontScale: Number(values['font-scale']),
+  };
   fs.mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 
-  for (const scene of scenes) {
-    const errors = await captureScene(scene, {
-      browser,
-      baseUrl: server?.url ?? process.env.PREVIEW_URL,
-      outputDirectory: OUTPUT_DIRECTORY,
-      sizeNames: values.sizes.split(','),
-      scale: Number(values.scale),
-    });
-    console.log(`${errors.length === 0 ? 'ok' : 'FAILED'} ${scene.name}`);
-    for (const error of new Set(errors)) {
-      console.error(error.slice(0, 1000));
-      process.exitCode = 1;
+  const pendingScenes = loadScenes(positionals);
+  async function capturePendingScenes() {
+    while (pendingScenes.length > 0) {
+      const scene = pendingScenes.shift();
+      reportScene(scene, await captureScene(scene, options));
     }
   }
+  await Promise.all(
+    Array.from({ length: Number(values.jobs) }, capturePendingScenes),
+  );
   await browser.close();
   await server?.stop();
 }

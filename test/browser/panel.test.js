@@ -25,6 +25,17 @@ test('the panel turns Wi-Fi off', async () => {
   expect(await waitForText(app, /^Wi-Fi is/)).toBe('Wi-Fi is off');
 });
 
+test('the panel adds the demo playlists', async () => {
+  const { page, app } = await openFramedApp();
+  await app.getByRole('button', { name: /^Living room/ }).click();
+  await app.getByRole('button', { name: 'Menu' }).click();
+  await app.getByRole('button', { name: 'Playlists' }).click();
+
+  await page.getByRole('button', { name: 'Add demo playlists' }).click();
+
+  expect(await waitForText(app, /^Sunday/)).toBe('Sunday kitchen');
+});
+
 test('the panel makes another app play on the active device', async () => {
   const { page, app } = await openFramedApp();
   await app.getByRole('button', { name: /^Living room/ }).click();

@@ -22,7 +22,27 @@ function createCheckbox(label, onChange) {
   return createElement('label', {}, input, label);
 }
 
-function createEnvironmentCard({ demoNetwork, platform }) {
+/** Returns a row with a button for each `{label, run}`, and its error line. */
+function createActionButtons(actions, onSettled) {
+  const failure = createElement('p', { role: 'alert' });
+
+  async function runAction({ label, run }) {
+    failure.textContent = '';
+    try {
+      await run();
+    } catch (error) {
+      failure.textContent = `${label} failed: ${error.message}`;
+    }
+    onSettled?.();
+  }
+
+  const buttons = actions.map(action =>
+    createElement('button', { onclick: () => runAction(action) }, action.label),
+  );
+  return [createElement('div', { className: 'actions' }, ...buttons), failure];
+}
+
+function createEnvironmentCard({ demoNetwork, platform, seedPlaylists }) {
   return createElement(
     'div',
     { className: 'card' },
@@ -35,6 +55,9 @@ function createEnvironmentCard({ demoNetwork, platform }) {
     createCheckbox('App in background', isInBackground =>
       platform.setAppState(isInBackground ? 'background' : 'active'),
     ),
+    ...createActionButtons([
+      { label: 'Add demo playlists', run: seedPlaylists },
+    ]),
   );
 }
 
@@ -55,7 +78,6 @@ function describeDevice(device) {
 function createDeviceCard(device) {
   const name = createElement('span');
   const status = createElement('p');
-  const failure = createElement('p', { role: 'alert' });
   const behavior = createElement(
     'select',
     {
@@ -75,19 +97,6 @@ function createDeviceCard(device) {
     }
   }
 
-  async function runAction({ label, run }) {
-    failure.textContent = '';
-    try {
-      await run();
-    } catch (error) {
-      failure.textContent = `${label} failed: ${error.message}`;
-    }
-    updateStatus();
-  }
-
-  const buttons = device.panelActions.map(action =>
-    createElement('button', { onclick: () => runAction(action) }, action.label),
-  );
   updateStatus();
   setInterval(updateStatus, STATUS_INTERVAL_MS);
   return createElement(
@@ -95,8 +104,7 @@ function createDeviceCard(device) {
     { className: 'card', ariaLabel: device.name },
     createElement('summary', {}, name, behavior),
     status,
-    createElement('div', { className: 'actions' }, ...buttons),
-    failure,
+    ...createActionButtons(device.panelActions, updateStatus),
   );
 }
 
@@ -104,13 +112,13 @@ function createDeviceCard(device) {
  * Fills `element` with controls for the demo network and the fake phone. A
  * device's buttons are its `panelActions`.
  */
-export function mountPanel(element, { demoNetwork, platform }) {
+export function mountPanel(element, preview) {
   element.classList.add('panel');
   element.replaceChildren(
     createElement('style', {}, PANEL_STYLES),
     createElement('h2', {}, 'Phone and network'),
-    createEnvironmentCard({ demoNetwork, platform }),
+    createEnvironmentCard(preview),
     createElement('h2', {}, 'Equipment'),
-    ...Object.values(demoNetwork.devices).map(createDeviceCard),
+    ...Object.values(preview.demoNetwork.devices).map(createDeviceCard),
   );
 }

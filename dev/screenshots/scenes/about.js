@@ -1,7 +1,7 @@
 const createAboutScene = (name, ...buttonNames) => ({
   name,
-  async run({ start, navigate, tap }) {
-    await start();
+  async run({ startWithDevice, navigate, tap }) {
+    await startWithDevice();
     await navigate('About');
     await tap(...buttonNames);
   },

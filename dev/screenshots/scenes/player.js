@@ -10,9 +10,18 @@ async function openNowPlaying(preview, options) {
     .click({ position: { x: 135, y: 24 } });
 }
 
-async function openQueue(preview) {
-  await openNowPlaying(preview);
+async function openQueue(preview, options) {
+  await openNowPlaying(preview, options);
   await preview.tap(/^Queue$/);
+}
+
+async function playFromAnotherApp({ evaluate, getText }) {
+  await evaluate(({ demoNetwork: { devices } }) =>
+    devices.livingRoom.otherController.playTrack(
+      devices.musicServer.getTrack('Shutters Half Open'),
+    ),
+  );
+  await getText('on hold').waitFor();
 }
 
 const createPlayerScene = (name, run, options) => ({
@@ -23,10 +32,10 @@ const createPlayerScene = (name, run, options) => ({
   },
 });
 
-const createQueueScene = (name, run) => ({
+const createQueueScene = (name, run, options) => ({
   name,
   async run(preview) {
-    await openQueue(preview);
+    await openQueue(preview, options);
     await run?.(preview);
   },
 });
@@ -60,14 +69,7 @@ export const scenes = [
   createPlayerScene('player-wifi-off', ({ evaluate }) =>
     evaluate(({ platform }) => platform.setWifiConnected(false)),
   ),
-  createPlayerScene('player-suspended', async ({ evaluate, getText }) => {
-    await evaluate(({ demoNetwork: { devices } }) =>
-      devices.livingRoom.otherController.playTrack(
-        devices.musicServer.getTrack('Shutters Half Open'),
-      ),
-    );
-    await getText('on hold').waitFor();
-  }),
+  createPlayerScene('player-suspended', playFromAnotherApp),
   {
     name: 'player-empty',
     async run({ startWithDevice, navigate }) {
@@ -80,6 +82,8 @@ export const scenes = [
   createQueueScene('queue-swiped', ({ drag, getButton }) =>
     drag(getButton(/^A Map of Small Rivers/), { x: -120 }),
   ),
+  createQueueScene('queue-classical', null, { albumName: 'Symphon' }),
+  createQueueScene('queue-suspended', playFromAnotherApp),
   createQueueScene('queue-cleared', ({ tap }) => tap(/^Clear$/)),
   createPaneScene('pane-queue', /^Queue$/),
   createPaneScene('pane-tone', /^Tone$/),
