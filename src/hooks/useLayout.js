@@ -23,6 +23,10 @@ export function useLayout() {
     pageMargin,
     stackWidth,
     contentWidth: stackWidth - 2 * pageMargin,
+    // One pane draws its backdrop under a side cutout and pads its content.
+    sidePadding: isTwoPane
+      ? null
+      : { paddingLeft: insets.left, paddingRight: insets.right },
     topInset: insets.top,
     bottomInset: Math.max(insets.bottom, MIN_BOTTOM_INSET),
   };

@@ -11,6 +11,8 @@ import { PlayerPane } from '../screens/nowPlaying/PlayerPane';
 import { createThemedStyles } from '../theme/useTheme';
 import { RootStack } from './RootStack';
 
+const TOAST_PLACEMENTS = { NowPlaying: 'top', Queue: 'bottom' };
+
 /** The stack, the tablet's player pane beside it, and the overlays above. */
 export function AppLayout() {
   const styles = useStyles();
@@ -32,14 +34,19 @@ export function AppLayout() {
   return (
     <OverlayHost
       renderAbove={hasOpenOverlay => (
-        <ToastHost isAtTop={hasOpenOverlay || routeName === 'NowPlaying'} />
+        <ToastHost
+          placement={hasOpenOverlay ? 'top' : TOAST_PLACEMENTS[routeName]}
+        />
       )}
     >
       <View style={styles.window}>
         <View
           collapsable={false}
           aria-hidden={isTwoPane && isPaneExpanded}
-          style={[styles.stack, { width: stackWidth, marginLeft: insets.left }]}
+          style={[
+            styles.stack,
+            isTwoPane && { width: stackWidth, marginLeft: insets.left },
+          ]}
         >
           <RouteTitlesProvider>
             <RootStack />

@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'react-redux';
 import { selectActiveDeviceId } from '../devices/deviceSelectors';
 import { aboutRoutes } from '../screens/about/routes';
@@ -41,7 +42,10 @@ const ROUTE_OPTIONS = {
   NowPlaying: { animation: 'slide_from_bottom', gestureEnabled: false },
 };
 
+const REDUCED_MOTION_OPTIONS = { animation: 'none' };
+
 export function RootStack() {
+  const motionOptions = useReducedMotion() ? REDUCED_MOTION_OPTIONS : null;
   const hasActiveDevice = selectActiveDeviceId(useStore().getState()) !== null;
   return (
     <Stack.Navigator
@@ -53,7 +57,7 @@ export function RootStack() {
           key={name}
           name={name}
           component={component}
-          options={ROUTE_OPTIONS[name]}
+          options={{ ...ROUTE_OPTIONS[name], ...motionOptions }}
         />
       ))}
     </Stack.Navigator>

@@ -63,10 +63,10 @@ function ToastMessage() {
 const TOAST_CONFIG = { message: () => <ToastMessage /> };
 
 /**
- * Shows the store's messages one at a time, while the app is in front: above
- * the mini player, or with `isAtTop` clear of a sheet or transport controls.
+ * Shows the store's messages one at a time, while the app is in front.
+ * `placement` is `raised` (above a mini player or footer), `bottom` or `top`.
  */
-export function ToastHost({ isAtTop }) {
+export function ToastHost({ placement = 'raised' }) {
   const dispatch = useDispatch();
   const visibleMessage = useSelector(selectVisibleMessage);
   const message = useSelector(selectIsAppActive) ? visibleMessage : null;
@@ -80,14 +80,15 @@ export function ToastHost({ isAtTop }) {
     }
     Toast.show({
       type: 'message',
-      position: isAtTop ? 'top' : 'bottom',
+      position: placement === 'top' ? 'top' : 'bottom',
       autoHide: false,
       swipeable: false,
       topOffset: topInset + 8,
-      bottomOffset: bottomInset + sizes.miniPlayer + 10,
+      bottomOffset:
+        bottomInset + (placement === 'raised' ? sizes.miniPlayer : 0) + 10,
       animationConfig: { type: 'timing', duration: animationMs },
     });
-  }, [animationMs, bottomInset, isAtTop, message, topInset]);
+  }, [animationMs, bottomInset, message, placement, topInset]);
 
   useEffect(() => {
     if (message === null) {

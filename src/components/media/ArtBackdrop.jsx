@@ -9,9 +9,9 @@ const TEXT_OPACITIES = { light: 0.94, dark: 0.84 };
 
 /**
  * Blurred art behind a screen, `height` tall or else filling it. Secondary text
- * may begin at `textOffset`, a fraction of that height.
+ * may begin at `textOffset`, a fraction of its length in `direction`.
  */
-export function ArtBackdrop({ uri, height, textOffset = 0.55 }) {
+export function ArtBackdrop({ uri, height, textOffset = 0.55, direction }) {
   const { colors, name } = useTheme();
   if (!uri) {
     return null;
@@ -22,10 +22,14 @@ export function ArtBackdrop({ uri, height, textOffset = 0.55 }) {
         source={{ uri }}
         blurRadius={40}
         resizeMethod="resize"
-        style={styles.image}
+        style={[
+          styles.image,
+          direction === 'horizontal' && styles.fullHeightImage,
+        ]}
       />
       <Gradient
         color={colors.background}
+        direction={direction}
         stops={[
           [0, TOP_OPACITY],
           [textOffset * 0.3, TOP_OPACITY],
@@ -50,4 +54,5 @@ const styles = StyleSheet.create({
   },
   // The overscan hides the transparent edge that blurring leaves.
   image: { position: 'absolute', top: -80, left: -80, right: -80, bottom: 80 },
+  fullHeightImage: { bottom: -80 },
 });

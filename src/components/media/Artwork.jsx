@@ -5,9 +5,28 @@ import { createThemedStyles } from '../../theme/useTheme';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
+const MIN_GROOVED_SIZE = 96;
+const GROOVE_DIAMETERS = [0.84, 0.76, 0.68, 0.6, 0.52];
+const LABEL_DIAMETER = 0.42;
+
 function getInitial(title) {
   const [firstCharacter = '♪'] = (title ?? '').replace(/^[\s"'“‘([.]+/, '');
   return firstCharacter.toUpperCase();
+}
+
+/** Draws a record behind the initial of a large cover that has no image. */
+function Grooves({ size }) {
+  const styles = useStyles();
+  return [...GROOVE_DIAMETERS, LABEL_DIAMETER].map(diameter => (
+    <View
+      key={diameter}
+      style={[
+        styles.groove,
+        diameter === LABEL_DIAMETER && styles.recordLabel,
+        { width: size * diameter, height: size * diameter },
+      ]}
+    />
+  ));
 }
 
 /**
@@ -25,6 +44,7 @@ export function Artwork({
 }) {
   const styles = useStyles();
   const [failedUri, setFailedUri] = useState(null);
+  const initialSize = size * (size >= MIN_GROOVED_SIZE ? 0.22 : 0.4);
   const hasImage = Boolean(uri) && uri !== failedUri;
   return (
     <View
@@ -50,13 +70,16 @@ export function Artwork({
       {!hasImage && icon && (
         <Icon icon={icon} size={Math.max(20, size * 0.3)} color="accent" />
       )}
+      {!hasImage && !icon && size >= MIN_GROOVED_SIZE && (
+        <Grooves size={size} />
+      )}
       {!hasImage && !icon && (
         <Text
           color="accent"
           allowFontScaling={false}
           style={[
             styles.initial,
-            { fontSize: size * 0.4, lineHeight: size * 0.56 },
+            { fontSize: initialSize, lineHeight: initialSize * 1.4 },
           ]}
         >
           {getInitial(title)}
@@ -73,6 +96,13 @@ const useStyles = createThemedStyles(colors => ({
     overflow: 'hidden',
     backgroundColor: colors.surfaceAccent,
   },
+  groove: {
+    position: 'absolute',
+    borderRadius: radii.capsule,
+    borderWidth: 1,
+    borderColor: colors.divider,
+  },
+  recordLabel: { backgroundColor: colors.surface },
   dimmed: { opacity: 0.3 },
   initial: { fontFamily: fonts.medium },
 }));

@@ -62,7 +62,7 @@ export function ReorderableRow({
       onSwipeableClose={() => setIsSwiped(false)}
       containerStyle={isLifted && styles.liftedContainer}
     >
-      <View style={isLifted ? styles.lifted : styles.resting}>
+      <View style={isLifted || isSwiped ? styles.lifted : styles.resting}>
         {renderRow(entry, {
           isDisabled: isSwiped,
           accessibilityActions: ROW_ACTIONS,

@@ -1,13 +1,19 @@
 import { StyleSheet, View } from 'react-native';
-import { formatDuration } from '../../lib/formatting';
+import { formatDuration, joinDetails } from '../../lib/formatting';
 import { sizes } from '../../theme/tokens';
 import { PressableRow } from '../ui/PressableRow';
 import { Text } from '../ui/Text';
 import { Artwork } from './Artwork';
 import { LevelIcon } from './LevelIcon';
-import { TrackTitle } from './TrackTitle';
+import { splitWorkTitle, TrackTitle } from './TrackTitle';
 
 const TRAILING_OVERHANG = 14;
+
+/** A movement names its composer before the performers. */
+function describeCredits({ title, composer, artist }) {
+  const isMovement = splitWorkTitle(title).work !== undefined;
+  return joinDetails(isMovement && composer !== artist && composer, artist);
+}
 
 /**
  * A track in a list, spanning the screen with `margin` on both sides.
@@ -18,7 +24,8 @@ const TRAILING_OVERHANG = 14;
  */
 export function TrackRow({
   track,
-  subtitle = track.artist,
+  subtitle = describeCredits(track),
+  subtitleAccessory,
   leading,
   status,
   trailing,
@@ -31,6 +38,7 @@ export function TrackRow({
 }) {
   const activeColor = isCurrent ? 'accent' : 'textPrimary';
   const detailColor = isUnavailable ? 'textDisabled' : 'textSecondary';
+  const hasLevelIcon = isCurrent && !leading;
   const trailingMargin = margin - TRAILING_OVERHANG;
   const trailingWidth = trailingMargin + sizes.touchTarget;
   return (
@@ -57,18 +65,27 @@ export function TrackRow({
             title={track.title}
             color={isUnavailable ? 'textDisabled' : activeColor}
           />
-          {subtitle ? (
-            <Text variant="caption" color={detailColor} numberOfLines={1}>
-              {subtitle}
-            </Text>
-          ) : null}
+          <View style={styles.subtitleRow}>
+            {subtitle ? (
+              <Text
+                variant="caption"
+                color={detailColor}
+                numberOfLines={1}
+                style={styles.subtitle}
+              >
+                {subtitle}
+              </Text>
+            ) : null}
+            {subtitleAccessory}
+          </View>
         </View>
-        {isCurrent && !leading && <LevelIcon />}
+        {hasLevelIcon && trailing && <LevelIcon />}
         {status ?? (
           <Text variant="numeric" color={detailColor}>
             {formatDuration(track.durationSec)}
           </Text>
         )}
+        {hasLevelIcon && !trailing && <LevelIcon />}
       </PressableRow>
       {trailing && (
         <View style={[styles.trailing, { right: trailingMargin }]}>
@@ -82,6 +99,8 @@ export function TrackRow({
 const styles = StyleSheet.create({
   row: { paddingVertical: 8 },
   text: { flex: 1 },
+  subtitleRow: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  subtitle: { flexShrink: 1 },
   trailing: {
     position: 'absolute',
     top: 0,

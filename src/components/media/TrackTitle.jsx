@@ -1,3 +1,4 @@
+import { parseWorkTitle } from '../../lib/workTitles';
 import { Text } from '../ui/Text';
 
 const MAX_PLAIN_LENGTH = 40;
@@ -7,11 +8,8 @@ const MAX_PLAIN_LENGTH = 40;
  * A short title, or one without that separator, is all `part`.
  */
 export function splitWorkTitle(title) {
-  const match =
-    title.length > MAX_PLAIN_LENGTH &&
-    (/^(.{8,}?)(?::| [-–—]) ([IVX]+\. .+)$/.exec(title) ??
-      /^(.{8,}): (.+)$/.exec(title));
-  return match ? { work: match[1], part: match[2] } : { part: title };
+  const isLong = title.length > MAX_PLAIN_LENGTH;
+  return (isLong && parseWorkTitle(title)) || { part: title };
 }
 
 /**

@@ -3,6 +3,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { MiniPlayer } from '../player/MiniPlayer';
 import { ConnectionBanner } from './ConnectionBanner';
 import { DeviceChip } from './DeviceChip';
+import { MenuButton } from './MenuButton';
 import { ScreenFrame } from './ScreenFrame';
 import { StackHeader } from './StackHeader';
 import { useIsBlockedByWifi, WifiRequiredState } from './WifiRequiredState';
@@ -20,6 +21,7 @@ import { useIsBlockedByWifi, WifiRequiredState } from './WifiRequiredState';
  * @param {React.ReactNode} [props.backdrop] Drawn behind everything.
  * @param {React.ReactNode} [props.footer] Buttons that stay above the keyboard;
  *   they replace the mini player.
+ * @param {boolean} [props.hasMenu] A tablet has the menu on every screen.
  */
 export function Screen({
   title,
@@ -29,6 +31,7 @@ export function Screen({
   banner,
   backdrop,
   footer,
+  hasMenu = false,
   hasMiniPlayer = false,
   children,
 }) {
@@ -49,6 +52,7 @@ export function Screen({
           <>
             {chip}
             {headerActions}
+            {(hasMenu || isTwoPane) && <MenuButton />}
           </>
         }
       />

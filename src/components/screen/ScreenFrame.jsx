@@ -22,7 +22,7 @@ export function ScreenFrame({
   children,
 }) {
   const styles = useStyles();
-  const { topInset, bottomInset, pageMargin } = useLayout();
+  const { topInset, bottomInset, pageMargin, sidePadding } = useLayout();
   const [isScrolled, setIsScrolled] = useState(false);
   const clearance = miniPlayer ? MINI_PLAYER_CLEARANCE : CONTENT_END_PADDING;
   const bottomPadding = footer ? CONTENT_END_PADDING : clearance + bottomInset;
@@ -41,7 +41,9 @@ export function ScreenFrame({
   return (
     <View style={styles.screen}>
       {backdrop}
-      <KeyboardAvoidingFrame style={[styles.body, { paddingTop: topInset }]}>
+      <KeyboardAvoidingFrame
+        style={[styles.body, sidePadding, { paddingTop: topInset }]}
+      >
         {renderHeader(isScrolled)}
         <View style={styles.body}>
           <ScreenScrollContext value={screenScroll}>

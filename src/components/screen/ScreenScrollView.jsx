@@ -1,39 +1,8 @@
-import { useState } from 'react';
-import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { sizes } from '../../theme/tokens';
-import { useTheme } from '../../theme/useTheme';
 import { useScreenScroll } from './screenContext';
-
-/**
- * Returns a list's `refreshControl`, which spins until the promise of
- * `onRefresh` settles; undefined without `onRefresh`.
- */
-export function useRefreshControl(onRefresh) {
-  const { colors } = useTheme();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function refreshContent() {
-    setIsRefreshing(true);
-    try {
-      await onRefresh();
-    } finally {
-      setIsRefreshing(false);
-    }
-  }
-
-  return (
-    onRefresh && (
-      <RefreshControl
-        refreshing={isRefreshing}
-        onRefresh={refreshContent}
-        tintColor={colors.accent}
-        colors={[colors.accent]}
-        progressBackgroundColor={colors.surface}
-      />
-    )
-  );
-}
 
 /** The scrolling body of a Screen, with page margins. `isForm` narrows it. */
 export function ScreenScrollView({

@@ -2,11 +2,17 @@ import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
+const END_POINTS = {
+  vertical: { x2: 0, y2: 1 },
+  horizontal: { x2: 1, y2: 0 },
+  diagonal: { x2: 1, y2: 1 },
+};
+
 /**
  * Fills its parent with one opaque `color` at varying opacity. `stops` holds
  * `[offset, opacity]` pairs; Android draws an rgba stop colour opaque.
  */
-export function Gradient({ color, stops, isDiagonal = false, style }) {
+export function Gradient({ color, stops, direction = 'vertical', style }) {
   const gradientId = useId();
   return (
     <View aria-hidden style={[styles.layer, style]}>
@@ -16,8 +22,7 @@ export function Gradient({ color, stops, isDiagonal = false, style }) {
             id={gradientId}
             x1={0}
             y1={0}
-            x2={isDiagonal ? 1 : 0}
-            y2={1}
+            {...END_POINTS[direction]}
           >
             {stops.map(([offset, opacity], index) => (
               <Stop

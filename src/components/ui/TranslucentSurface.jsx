@@ -15,7 +15,7 @@ export function TranslucentSurface({ style, children, ...props }) {
       <Gradient
         color="#FFFFFF"
         stops={SHEEN_STOPS}
-        isDiagonal
+        direction="diagonal"
         style={styles.sheen}
       />
       {children}

@@ -9,6 +9,7 @@ import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
 import { Card, RowCard } from '../../components/ui/Card';
 import { CardRow } from '../../components/ui/CardRow';
 import { Text } from '../../components/ui/Text';
+import { AppMark } from './AppMark';
 
 export function AboutScreen({ navigation }) {
   return (
@@ -16,6 +17,7 @@ export function AboutScreen({ navigation }) {
       <ScreenScrollView isForm>
         <PageTitle title="About" />
         <Card style={styles.identity}>
+          <AppMark size={112} />
           <Text variant="headlineMedium">Faceplate</Text>
           <Text color="textSecondary" isCentered>
             One remote for your hi-fi and all your music.

@@ -13,6 +13,10 @@ import licences from './licences.json';
 
 const ROW_PADDING = 16;
 
+/** Joins lines that were wrapped for 80 columns; paragraphs and lists remain. */
+const unwrapLines = text =>
+  text.replace(/^ +/gm, '').replace(/([^\n]{40})\n(?![\n*-])/g, '$1 ');
+
 function PackageList({ onSelect }) {
   const { pageMargin } = useLayout();
   const { onScroll, bottomPadding } = useScreenScroll();
@@ -54,7 +58,8 @@ export function LicencesScreen() {
       >
         <SheetSection>
           <Text variant="caption" color="textSecondary" selectable>
-            {licences.texts[selectedPackage?.textIndex]}
+            {selectedPackage &&
+              unwrapLines(licences.texts[selectedPackage.textIndex])}
           </Text>
         </SheetSection>
       </BottomSheet>

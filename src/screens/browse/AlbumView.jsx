@@ -6,7 +6,7 @@ import { MediaRow } from '../../components/library/MediaRow';
 import { DetailHeader } from '../../components/media/DetailHeader';
 import { FormatBadge } from '../../components/media/FormatBadge';
 import { useScreenScroll } from '../../components/screen/screenContext';
-import { useRefreshControl } from '../../components/screen/ScreenScrollView';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { Icon } from '../../components/ui/Icon';
 import {
   LoadingPlaceholder,

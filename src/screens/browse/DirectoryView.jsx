@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View, VirtualizedList } from 'react-native';
 import { useScreenScroll } from '../../components/screen/screenContext';
-import { useRefreshControl } from '../../components/screen/ScreenScrollView';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { isAlbum } from '../../library/containerKinds';
 import { getRangeObjects } from '../../library/paging/readRange';
 import { useResultList } from '../search/useResultList';

@@ -1,6 +1,4 @@
-import Menu from 'lucide-react-native/icons/menu';
 import Search from 'lucide-react-native/icons/search';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { RecentlyPlayed } from '../../components/library/RecentlyPlayed';
@@ -8,49 +6,32 @@ import { SectionTitle } from '../../components/screen/PageTitle';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
 import { Button } from '../../components/ui/Button';
-import { IconButton } from '../../components/ui/IconButton';
 import { selectActiveDevice } from '../../devices/deviceSelectors';
 import { ActiveDeviceCard } from './ActiveDeviceCard';
-import { MenuSheet } from './MenuSheet';
+import { HistoryPlaceholder } from './HistoryPlaceholder';
 import { SourceGrid } from './SourceGrid';
 
 export function HomeScreen({ navigation }) {
   const device = useSelector(selectActiveDevice);
-  const [isMenuVisible, setIsMenuVisible] = useState(false);
   return (
-    <>
-      <Screen
-        title="Home"
-        hasMiniPlayer
-        headerActions={
-          <IconButton
-            icon={Menu}
-            label="Menu"
-            onPress={() => setIsMenuVisible(true)}
+    <Screen title="Home" hasMiniPlayer hasMenu>
+      <ScreenScrollView>
+        <ActiveDeviceCard device={device} />
+        <View style={styles.sourcesHeader}>
+          <SectionTitle>Sources</SectionTitle>
+          <Button
+            variant="text"
+            icon={Search}
+            label="Search"
+            onPress={() => navigation.navigate('Search')}
+            style={styles.searchButton}
           />
-        }
-      >
-        <ScreenScrollView>
-          <ActiveDeviceCard device={device} />
-          <View style={styles.sourcesHeader}>
-            <SectionTitle>Sources</SectionTitle>
-            <Button
-              variant="text"
-              icon={Search}
-              label="Search"
-              onPress={() => navigation.navigate('Search')}
-              style={styles.searchButton}
-            />
-          </View>
-          <SourceGrid device={device} />
-          <RecentlyPlayed />
-        </ScreenScrollView>
-      </Screen>
-      <MenuSheet
-        isVisible={isMenuVisible}
-        onClose={() => setIsMenuVisible(false)}
-      />
-    </>
+        </View>
+        <SourceGrid device={device} />
+        <RecentlyPlayed />
+        <HistoryPlaceholder />
+      </ScreenScrollView>
+    </Screen>
   );
 }
 

@@ -1,103 +1,86 @@
-import Disc3 from 'lucide-react-native/icons/disc-3';
-import ListMusic from 'lucide-react-native/icons/list-music';
-import SlidersVertical from 'lucide-react-native/icons/sliders-vertical';
 import { ScrollView, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { VolumeControl } from '../../components/device/VolumeControl';
 import { ArtBackdrop } from '../../components/media/ArtBackdrop';
 import { SuspendedQueueBanner } from '../../components/player/SuspendedQueueBanner';
 import { ConnectionBanner } from '../../components/screen/ConnectionBanner';
-import { Button } from '../../components/ui/Button';
-import { ButtonRow } from '../../components/ui/ButtonRow';
-import { EmptyState } from '../../components/ui/EmptyState';
 import { useLayout } from '../../hooks/useLayout';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { selectNowPlayingTrack } from '../../playback/playbackSelectors';
 import { sizes } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
 import { PhonePlaybackBanner } from '../phone/PhonePlaybackBanner';
+import { PlayerControls } from './PlayerControls';
 import { PlayerCover } from './PlayerCover';
 import { PlayerHeader } from './PlayerHeader';
-import { SeekBar } from './SeekBar';
-import { TrackDetails } from './TrackDetails';
-import { TransportControls } from './TransportControls';
 
 const PLAYER_MARGIN = 30;
 const NARROW_WIDTH = 360;
 const MAX_SIDE_BY_SIDE_WIDTH = 1040;
+const MIN_SPACIOUS_SIZE = 600;
+const SIDE_BY_SIDE_TEXT_OFFSET = 0.52;
 
 /** The body of Now Playing, as a screen and as the tablet's pane. */
 export function Player({ leadingButton, hasBanners = true, onOpenView }) {
   const styles = useStyles();
-  const { topInset, bottomInset, stackWidth } = useLayout();
-  const screenSize = useMeasuredSize();
+  const { topInset, bottomInset, stackWidth, sidePadding } = useLayout();
+  const { width, height, onLayout } = useMeasuredSize();
   const controlsSize = useMeasuredSize();
   const track = useSelector(selectNowPlayingTrack);
-  const isSideBySide = screenSize.width > screenSize.height;
-  const controlsOffset =
-    1 - (controlsSize.height + bottomInset) / (screenSize.height || Infinity);
+  const isSideBySide = track !== null && width > height;
+  const isSpacious = Math.min(width, height) >= MIN_SPACIOUS_SIZE;
+  const controlsOffset = Math.max(
+    0.2,
+    1 - (controlsSize.height + bottomInset) / (height || Infinity),
+  );
 
   return (
-    <View onLayout={screenSize.onLayout} style={styles.screen}>
+    <View onLayout={onLayout} style={styles.screen}>
       <ArtBackdrop
         uri={track?.thumbnailUrl ?? track?.artUrl}
-        textOffset={isSideBySide ? 0.2 : Math.max(0.2, controlsOffset)}
+        direction={isSideBySide ? 'horizontal' : 'vertical'}
+        textOffset={isSideBySide ? SIDE_BY_SIDE_TEXT_OFFSET : controlsOffset}
       />
-      <ScrollView
-        alwaysBounceVertical={false}
-        style={{ marginTop: topInset }}
-        contentContainerStyle={[
-          styles.content,
-          isSideBySide && styles.wideContent,
-          stackWidth < NARROW_WIDTH && styles.narrowContent,
-          { paddingBottom: bottomInset + 6 },
-        ]}
-      >
-        <PlayerHeader leadingButton={leadingButton} track={track} />
-        {hasBanners && <ConnectionBanner style={styles.banner} />}
-        <SuspendedQueueBanner style={styles.banner} />
-        <PhonePlaybackBanner style={styles.banner} />
-        <View style={[styles.body, isSideBySide && styles.sideBySide]}>
-          {track && <PlayerCover track={track} />}
+      <View style={[styles.safeArea, sidePadding, { paddingTop: topInset }]}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          contentContainerStyle={[
+            styles.content,
+            isSideBySide && styles.sideBySide,
+            stackWidth < NARROW_WIDTH && styles.narrowContent,
+            { paddingBottom: bottomInset + 6 },
+          ]}
+        >
+          <View
+            style={[
+              track && styles.growing,
+              isSideBySide && styles.coverColumn,
+            ]}
+          >
+            <PlayerHeader leadingButton={leadingButton} track={track} />
+            {hasBanners && <ConnectionBanner style={styles.banner} />}
+            <SuspendedQueueBanner style={styles.banner} />
+            <PhonePlaybackBanner style={styles.banner} />
+            {track && <PlayerCover track={track} />}
+          </View>
           <View
             onLayout={controlsSize.onLayout}
-            style={[isSideBySide && styles.sideControls, !track && styles.body]}
+            style={[
+              !track && styles.growing,
+              isSideBySide && styles.controlsColumn,
+              isSpacious && styles.spaciousControls,
+            ]}
           >
-            {track ? (
-              <>
-                <TrackDetails track={track} />
-                <SeekBar />
-                <TransportControls />
-              </>
-            ) : (
-              <EmptyState
-                icon={Disc3}
-                title="Nothing playing"
-                message="Choose a source or a playlist, and the music appears here."
-              />
-            )}
-            <VolumeControl />
-            <ButtonRow style={styles.buttons}>
-              <Button
-                label="Queue"
-                icon={ListMusic}
-                onPress={() => onOpenView('Queue')}
-              />
-              <Button
-                label="Tone"
-                icon={SlidersVertical}
-                onPress={() => onOpenView('Tone')}
-              />
-            </ButtonRow>
+            <PlayerControls track={track} onOpenView={onOpenView} />
           </View>
-        </View>
-      </ScrollView>
+        </ScrollView>
+      </View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
   screen: { flex: 1, backgroundColor: colors.background },
+  safeArea: { flex: 1 },
   content: {
     flexGrow: 1,
     width: '100%',
@@ -105,11 +88,15 @@ const useStyles = createThemedStyles(colors => ({
     alignSelf: 'center',
     paddingHorizontal: PLAYER_MARGIN,
   },
-  wideContent: { maxWidth: MAX_SIDE_BY_SIDE_WIDTH },
+  sideBySide: {
+    maxWidth: MAX_SIDE_BY_SIDE_WIDTH,
+    flexDirection: 'row',
+    gap: 48,
+  },
   narrowContent: { paddingHorizontal: 18 },
   banner: { marginBottom: 12 },
-  body: { flexGrow: 1 },
-  sideBySide: { flexDirection: 'row', justifyContent: 'center', gap: 48 },
-  sideControls: { width: '44%', flexGrow: 0, alignSelf: 'center' },
-  buttons: { marginTop: 12 },
+  growing: { flexGrow: 1 },
+  coverColumn: { flexBasis: 0 },
+  controlsColumn: { width: '46%', alignSelf: 'center' },
+  spaciousControls: { gap: 14, paddingBottom: 12 },
 }));

@@ -4,25 +4,16 @@ import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 import { HeaderBar, HeaderTitle } from '../../components/screen/HeaderBar';
 import { ScreenFrame } from '../../components/screen/ScreenFrame';
-import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
 import { IconButton } from '../../components/ui/IconButton';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { sizes } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
 import { QueueContent } from '../queue/QueueContent';
-import { ToneContent } from '../tone/ToneContent';
+import { TonePage } from '../tone/ToneScreen';
 import { Player } from './Player';
 import { useReportPlayerVisible } from './useReportPlayerVisible';
 
-function ToneView() {
-  return (
-    <ScreenScrollView>
-      <ToneContent />
-    </ScreenScrollView>
-  );
-}
-
-const VIEWS = { Queue: QueueContent, Tone: ToneView };
+const VIEWS = { Queue: QueueContent, Tone: TonePage };
 
 /** The tablet's right-hand pane. Queue and Tone open inside it. */
 export function PlayerPane({ isExpanded, onExpandedChange }) {

@@ -73,6 +73,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     marginHorizontal: -14,
+    marginBottom: 4,
   },
   dot: { position: 'absolute', bottom: 3, transform: [{ scale: 0.6 }] },
 });

@@ -9,24 +9,26 @@ import { createThemedStyles } from '../../theme/useTheme';
 
 function PositionBar({ style }) {
   const { fraction } = usePlaybackClock();
-  return <ProgressBar fraction={fraction} height={3} style={style} />;
+  return <ProgressBar fraction={fraction} style={style} />;
 }
 
 export function CurrentEntryCard({ entry, isSuspended }) {
   const styles = useStyles();
   const dispatch = useDispatch();
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, isSuspended && styles.suspendedCard]}>
       <TrackRow
         track={entry.track}
-        isCurrent
+        isCurrent={!isSuspended}
+        subtitleAccessory={
+          !isSuspended && <PositionBar style={styles.position} />
+        }
         margin={10}
         minHeight={68}
         isDisabled={isSuspended}
         accessibilityHint="Plays or pauses"
         onPress={() => dispatch(togglePlayPause())}
       />
-      {!isSuspended && <PositionBar style={styles.position} />}
     </View>
   );
 }
@@ -38,5 +40,6 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surfaceAccent,
     overflow: 'hidden',
   },
-  position: { marginTop: -3 },
+  suspendedCard: { marginHorizontal: 0, backgroundColor: colors.surface },
+  position: { flexGrow: 1, minWidth: 32 },
 }));

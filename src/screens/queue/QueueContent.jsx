@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -8,6 +9,7 @@ import { PageTitle } from '../../components/screen/PageTitle';
 import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Text } from '../../components/ui/Text';
+import { selectActiveDeviceId } from '../../devices/deviceSelectors';
 import {
   selectCurrentIndex,
   selectPlaybackStatus,
@@ -24,6 +26,8 @@ import { QueueHeader } from './QueueHeader';
 const selectIsUnreachable = state => selectPlaybackStatus(state) === 'unknown';
 
 function EmptyQueue() {
+  const navigation = useNavigation();
+  const hasActiveDevice = useSelector(selectActiveDeviceId) !== null;
   return (
     <ScreenScrollView>
       <PageTitle title="Queue" />
@@ -31,6 +35,12 @@ function EmptyQueue() {
         icon={ListMusic}
         title="The queue is empty"
         message="Play an album or a playlist, or choose Add to queue on any track."
+        action={
+          hasActiveDevice && {
+            label: 'Choose music',
+            onPress: () => navigation.navigate('Home', {}, { pop: true }),
+          }
+        }
       />
     </ScreenScrollView>
   );

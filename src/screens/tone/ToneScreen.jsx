@@ -19,14 +19,21 @@ function selectEyebrow(state) {
   return source ? `Source · ${source.name}` : device?.name;
 }
 
-export function ToneScreen() {
+/** The scrolling page, as a screen and inside the tablet's pane. */
+export function TonePage() {
   const eyebrow = useSelector(selectEyebrow);
   return (
+    <ScreenScrollView isForm>
+      <PageTitle eyebrow={eyebrow} title="Tone" />
+      <ToneContent />
+    </ScreenScrollView>
+  );
+}
+
+export function ToneScreen() {
+  return (
     <Screen title="Tone">
-      <ScreenScrollView isForm>
-        <PageTitle eyebrow={eyebrow} title="Tone" />
-        <ToneContent />
-      </ScreenScrollView>
+      <TonePage />
     </Screen>
   );
 }

@@ -2,19 +2,22 @@ import { useNavigation } from '@react-navigation/native';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Info from 'lucide-react-native/icons/info';
 import ListMusic from 'lucide-react-native/icons/list-music';
+import Menu from 'lucide-react-native/icons/menu';
 import Settings from 'lucide-react-native/icons/settings';
 import SlidersVertical from 'lucide-react-native/icons/sliders-vertical';
+import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { BottomSheet } from '../../components/sheets/BottomSheet';
-import { SheetRow } from '../../components/sheets/SheetRow';
 import {
   selectActiveDeviceId,
   selectControlTarget,
 } from '../../devices/deviceSelectors';
 import { PHONE_DEVICE_ID } from '../../devices/phoneDevice';
 import { selectHasServerTools } from '../../devices/pickerSelectors';
+import { BottomSheet } from '../sheets/BottomSheet';
+import { SheetRow } from '../sheets/SheetRow';
+import { IconButton } from '../ui/IconButton';
 
-export function MenuSheet({ isVisible, onClose }) {
+function MenuSheet({ isVisible, onClose }) {
   const navigation = useNavigation();
   const hasServerTools = useSelector(selectHasServerTools);
   const hasTone = useSelector(
@@ -51,5 +54,20 @@ export function MenuSheet({ isVisible, onClose }) {
         />
       ))}
     </BottomSheet>
+  );
+}
+
+/** The header's menu button and its sheet; absent until a device is chosen. */
+export function MenuButton() {
+  const hasActiveDevice = useSelector(selectActiveDeviceId) !== null;
+  const [isOpen, setIsOpen] = useState(false);
+  if (!hasActiveDevice) {
+    return null;
+  }
+  return (
+    <>
+      <IconButton icon={Menu} label="Menu" onPress={() => setIsOpen(true)} />
+      <MenuSheet isVisible={isOpen} onClose={() => setIsOpen(false)} />
+    </>
   );
 }
