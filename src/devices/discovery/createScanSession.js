@@ -27,10 +27,10 @@ export function createScanSession({ getState, services, signal, onRegister }) {
   );
 
   function registerEntry(id, { description, siblings }) {
-    registrationsById.set(
-      id,
-      deviceRegistry.register(id, description, siblings),
-    );
+    registrationsById.set(id, {
+      role: description.role,
+      whenReady: deviceRegistry.register(id, description, siblings),
+    });
     onRegister?.();
   }
 
@@ -103,14 +103,21 @@ export function createScanSession({ getState, services, signal, onRegister }) {
       .filter(url => !requestedUrls.has(url))
       .map(readLocation);
 
-  /** Waits for the pending reads and resolves with the registered IDs. */
-  async function finish() {
+  /**
+   * Waits for the pending reads and for the controls of the devices that have
+   * one of `awaitedRoles`. Resolves with the registered IDs.
+   */
+  async function finish({ awaitedRoles = ['renderer', 'server'] } = {}) {
     await Promise.allSettled([...readsByUrl.values()]);
     await Promise.allSettled(readMatchingLocations());
     if (!signal?.aborted) {
       deferredEntries.forEach(registerDeferredEntry);
     }
-    await Promise.all([...registrationsById.values()]);
+    await Promise.all(
+      [...registrationsById.values()]
+        .filter(({ role }) => awaitedRoles.includes(role))
+        .map(({ whenReady }) => whenReady),
+    );
     return [...registrationsById.keys()];
   }
 

@@ -52,7 +52,8 @@ export function createScanner({ dispatch, getState, services }) {
           session.readLocation(location).catch(() => {}),
       });
     } finally {
-      await session.finish();
+      // Detecting a slow server's tools can take much longer than the scan.
+      await session.finish({ awaitedRoles: ['renderer'] });
     }
   }
 
