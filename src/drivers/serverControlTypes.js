@@ -73,10 +73,12 @@
 
 /**
  * @typedef {object} TagEditingControl
+ * @property {(track: Track) => Promise<string>} getOriginalObjectId An item in an
+ *   album or artist view refers to the editable one, whose ID no edit changes.
  * @property {(track: Track, tags: Partial<Track>) => Promise<void>} updateTags
- *   `track` is what the user saw, and a null tag is deleted. A refusal's
- *   `reason` is 'conflict' (with `currentTrack` if known), 'readOnly',
- *   'invalidValue' or 'notFound'.
+ *   `track` is what the user saw, optionally with its `originalObjectId`. A null
+ *   tag is deleted. A refusal's `reason` is 'conflict' (with `currentTrack` and
+ *   `conflictingNames` if known), 'readOnly', 'invalidValue' or 'notFound'.
  */
 
 export {};

@@ -1,7 +1,5 @@
+import { createDeviceError, isConnectionError } from '../devices/deviceErrors';
 import { createSerialQueue } from '../lib/async';
-
-export const isConnectionError = error =>
-  error.code === 'timeout' || error.code === 'unreachable';
 
 /**
  * Returns `requestServer(serverId, task)`, which calls `task(controls)` once
@@ -16,9 +14,7 @@ export function createServerRequester(deviceRegistry) {
     const controls =
       description && (await deviceRegistry.connectDevice(serverId));
     if (!controls) {
-      throw Object.assign(new Error(`serverId=${serverId} is offline`), {
-        code: 'unreachable',
-      });
+      throw createDeviceError('unreachable', `serverId=${serverId} is offline`);
     }
     return controls;
   }

@@ -1,7 +1,7 @@
 import { Buffer } from 'buffer';
+import { isConnectionError } from '../devices/deviceErrors';
 import { showMessage } from '../messages/messagesSlice';
 import { DISMISSED_JOBS_SETTING } from '../storage/serverToolsSettings';
-import { isConnectionError } from './createServerRequester';
 import { describeBusyServer, isJobRunning } from './jobs';
 import {
   runServerCommand,

@@ -21,6 +21,9 @@ import {
 } from './serverToolsSlice';
 
 const JOB_POLL_INTERVAL_MS = 5000;
+// Polling an offline server also scans the network. It resumes when the app
+// returns to the foreground or a tool screen opens.
+const MAX_FAILED_POLL_COUNT = 24;
 
 const selectPolledServerIds = state =>
   selectIsAppActive(state) && selectNetworkState(state).isConnected
@@ -29,10 +32,12 @@ const selectPolledServerIds = state =>
 
 /** Follows a job outside its screen, so that Browse updates and its end is told. */
 async function pollJob({ dispatch, getState }, serverId, signal) {
+  let failedPollCount = 0;
   await sleep(JOB_POLL_INTERVAL_MS, signal);
-  while (!signal.aborted) {
+  while (!signal.aborted && failedPollCount < MAX_FAILED_POLL_COUNT) {
     await dispatch(refreshServerStatus(serverId, ['job']));
-    const { job } = selectServerStatus(getState(), serverId);
+    const { job, errorCode } = selectServerStatus(getState(), serverId);
+    failedPollCount = errorCode === null ? 0 : failedPollCount + 1;
     if (job && !isJobRunning(job)) {
       const serverName = selectServerName(getState(), serverId);
       dispatch(showMessage({ text: describeEndedJob(serverName, job) }));

@@ -1,5 +1,6 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
 import { hasCapability } from '../devices/capabilities';
+import { deviceForgotten } from '../devices/deviceActions';
 import { selectDevices } from '../devices/deviceSelectors';
 import { isJobRunning } from './jobs';
 
@@ -28,6 +29,10 @@ const slice = createSlice({
       };
     },
   },
+  extraReducers: builder =>
+    builder.addCase(deviceForgotten, (state, { payload }) => {
+      delete state[payload.id];
+    }),
 });
 
 export const serverToolsReducer = slice.reducer;

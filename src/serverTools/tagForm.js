@@ -1,6 +1,6 @@
 /**
  * The rules of the tag editor. `texts` holds what the user typed, by tag name,
- * for the fields that they touched.
+ * for the fields that they changed.
  */
 
 export const TRACK_TAG_NAMES = [
@@ -13,7 +13,8 @@ export const TRACK_TAG_NAMES = [
 ];
 export const ALBUM_TAG_NAMES = ['album', 'artist', 'genre', 'year'];
 
-const NUMERIC_TAG_NAMES = ['year', 'trackNumber'];
+export const isNumericTag = tagName =>
+  tagName === 'year' || tagName === 'trackNumber';
 
 /** Each returns the user's message for trimmed `text`, or null if it is valid. */
 const VALIDATORS = {
@@ -34,30 +35,37 @@ export function getSharedText(tracks, tagName) {
   return values.size === 1 ? [...values][0] : null;
 }
 
-/** Drops the fields that were empty or mixed in `tracks` and are still blank. */
-function listEditedEntries(texts, tracks) {
-  return Object.entries(texts)
-    .map(([tagName, text]) => [tagName, text.trim()])
-    .filter(([tagName, text]) => text !== '' || getSharedText(tracks, tagName));
+/**
+ * Returns `texts` with `text` typed into `tagName`. A field that is back at the
+ * value of `tracks`, or blank where they differ, is no longer an edit.
+ */
+export function applyTypedText(texts, { tracks, tagName, text }) {
+  const sharedText = getSharedText(tracks, tagName);
+  const newTexts = { ...texts, [tagName]: text };
+  if (sharedText ? text === sharedText : text.trim() === '') {
+    delete newTexts[tagName];
+  }
+  return newTexts;
 }
 
 function parseTag(tagName, text) {
   if (text === '') {
     return null;
   }
-  return NUMERIC_TAG_NAMES.includes(tagName) ? Number(text) : text;
+  return isNumericTag(tagName) ? Number(text) : text;
 }
 
 /**
- * Validates `texts`, typed over the values of `tracks`.
+ * Validates `texts`.
  *
  * @returns {{tags: Partial<Track>, errors: Object<string, string>}} A null tag
  *   is to be deleted. `errors` holds a message for each invalid field.
  */
-export function parseTagTexts(texts, tracks) {
+export function parseTagTexts(texts) {
   const tags = {};
   const errors = {};
-  for (const [tagName, text] of listEditedEntries(texts, tracks)) {
+  for (const [tagName, typedText] of Object.entries(texts)) {
+    const text = typedText.trim();
     const error = VALIDATORS[tagName]?.(text);
     if (error) {
       errors[tagName] = error;

@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { startRip } from '../../src/serverTools/jobThunks';
 import {
   createToolServer,
   RIP_MS,
@@ -24,15 +23,23 @@ test('acceptance 10: a FLAC rip reaches its total and is done', async () => {
   expect(server.getTrack('Round').mimeType).toBe('audio/flac');
 });
 
-test('acceptance 10: another rip is refused during the job', async () => {
-  const server = createToolServer();
-  const app = await renderServerTools(server, /^Rip a CD/, 'Start rip');
+test('acceptance 10: a running rip offers no second start', async () => {
+  await renderServerTools(createToolServer(), /^Rip a CD/, 'Start rip');
+
+  await tap('Back', /^Rip a CD/);
+
+  expect(screen.getByText('Ripping CD')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Start rip' })).toBeNull();
+});
 
-  await app.dispatch(startRip(server.udn, { discId: 'disc-1', format: 'mp3' }));
+test('acceptance 10: Start rip is refused while an import runs', async () => {
+  const server = createToolServer({ importFileMs: RIP_MS });
+  await renderServerTools(server, /^Import/, 'Start import');
 
-  expect(await findText(/is already ripping a CD/)).toBeOnTheScreen();
-  expect(server.getActions('StartRip')).toHaveLength(1);
+  await tap('Back', /^Rip a CD/, 'Start rip');
+
+  expect(await findText(/is already importing music/)).toBeOnTheScreen();
+  expect(server.getActions('StartRip')).toEqual([]);
 });
 
 test('acceptance 10: a rip is refused when another controller started first', async () => {

@@ -1,4 +1,5 @@
 import { addDeviceByUrl } from '../../src/devices/discoveryThunks';
+import { forgetDevice } from '../../src/devices/forgetDevice';
 import { collectContainerTracks } from '../../src/library/collectContainerTracks';
 import { getSourceRoot } from '../../src/library/sourceRoot';
 import { dismissJob, startRip } from '../../src/serverTools/jobThunks';
@@ -15,6 +16,7 @@ import {
 } from './support/createToolServer';
 
 const TIMEOUT_MS = 5000;
+const MINUTE_MS = 60000;
 
 const startApp = setUpDevices();
 let server;
@@ -138,4 +140,35 @@ test('a dismissed result stays closed after a restart', async () => {
   await refreshJob();
 
   expect(getRipJob()).toBeNull();
+});
+
+test('a start during a known job is refused without a request', async () => {
+  await app.run(createRipThunk());
+
+  await app.run(createRipThunk());
+
+  expect(app.getMessageTexts()).toEqual([
+    expect.stringContaining('is already ripping a CD'),
+  ]);
+  expect(server.getActions('StartRip')).toHaveLength(1);
+});
+
+test('polling stops when the server stays offline', async () => {
+  await app.run(createRipThunk());
+  server.setBehavior('offline');
+  await advanceTime(10 * MINUTE_MS);
+  const requestCount = app.platform.http.requests.length;
+
+  await advanceTime(MINUTE_MS);
+
+  expect(app.platform.http.requests).toHaveLength(requestCount);
+});
+
+test('the job of a forgotten server starts no scan', async () => {
+  await app.run(createRipThunk());
+  const searchCount = app.network.udp.searches.length;
+
+  await app.run(forgetDevice(server.udn), MINUTE_MS);
+
+  expect(app.network.udp.searches).toHaveLength(searchCount);
 });

@@ -4,11 +4,16 @@ import { createFakeRenderer } from '../fakes/fakeRenderer';
 import {
   findByRole,
   findText,
+  renderApp,
   renderAppWithDevice,
   tap,
 } from '../support/renderApp';
-import { createToolServer } from './support/createToolServer';
-import { renderServerTools, typeTag } from './support/renderServerTools';
+import { createToolServer, DISC_TRACKS } from './support/createToolServer';
+import {
+  pressControl,
+  renderServerTools,
+  typeTag,
+} from './support/renderServerTools';
 
 let server;
 
@@ -136,4 +141,75 @@ test('discarding closes the editor and sends nothing', async () => {
 
   expect(screen.queryByLabelText('Genre')).toBeNull();
   expect(server.getActions('UpdateObject')).toEqual([]);
+});
+
+test('saving twice after a rebuild writes to no other track', async () => {
+  server.updateTracks(() => true, { durationSec: 200 });
+  await renderTrackEditor();
+  server.rebuildDatabase();
+
+  await saveGenre('Folk');
+  await tap('Save to server');
+
+  expect(server.getActions('UpdateObject')).toEqual([]);
+});
+
+test('an album whose ID a rebuild gave to another album does not open', async () => {
+  server.addTracks(DISC_TRACKS);
+  await renderServerTools(server, /^Tag editor/);
+  await findByRole('button', /^Tides/);
+  server.rebuildDatabase();
+
+  await tap(/^Tides/);
+
+  expect(await findText('This has moved')).toBeOnTheScreen();
+});
+
+test('typed album values stay when its only track moves to another album', async () => {
+  server.removeTracks(({ title }) => title !== 'Ebb');
+  await renderAlbumEditor();
+  typeTag('Genre', 'Folk');
+  await tap(/^Ebb/);
+  typeTag('Album', 'Currents');
+  await tap('Save to server');
+
+  await tap('Save to server');
+
+  expect(server.getTrack('Ebb')).toMatchObject({
+    album: 'Currents',
+    genre: 'Folk',
+  });
+});
+
+test('Retry clears a tag on the track that failed', async () => {
+  await renderAlbumEditor();
+  server.overrideAction('UpdateObject', { faultCode: 501, count: 1 });
+  await saveGenre('');
+
+  await tap('Retry');
+
+  expect(listGenres()).toEqual([null, null, null]);
+});
+
+test('leaving a partly saved album says that saved tracks keep the changes', async () => {
+  await renderAlbumEditor();
+  server.overrideAction('UpdateObject', { faultCode: 501, count: 1 });
+  await saveGenre('Folk');
+
+  await tap('Cancel');
+
+  expect(screen.getByText(/already saved keep them/)).toBeOnTheScreen();
+});
+
+test('changing server with unsaved changes asks first', async () => {
+  const otherServer = createToolServer({}, { name: 'Cellar server' });
+  await renderApp(createEquipmentPlatform([server, otherServer]));
+  await tap(/^Attic server/, /^Tag editor/, /^Tides/);
+  typeTag('Genre', 'Folk');
+
+  await tap('Change server, now Attic server');
+  await pressControl('radio', 'Cellar server');
+  await tap('Keep editing');
+
+  expect(screen.getByLabelText('Genre')).toHaveDisplayValue('Folk');
 });

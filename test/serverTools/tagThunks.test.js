@@ -2,7 +2,7 @@ import { addDeviceByUrl } from '../../src/devices/discoveryThunks';
 import { createContainer } from '../../src/lib/mediaObjects';
 import { collectContainerTracks } from '../../src/library/collectContainerTracks';
 import { selectQueueEntries } from '../../src/playback/playbackSelectors';
-import { addTracksToQueue } from '../../src/playback/queueThunks';
+import { addTracksToQueue, playTracks } from '../../src/playback/queueThunks';
 import { createPlaylist } from '../../src/playlists/playlistThunks';
 import { listTrackEdits } from '../../src/serverTools/tagForm';
 import { saveTagEdits } from '../../src/serverTools/tagThunks';
@@ -15,10 +15,11 @@ const DIRECTORY_PATH = ['Folder', 'Ines Marlowe', 'Tides'];
 
 const startApp = setUpDevices();
 let server;
+let renderer;
 let app;
 
 beforeEach(async () => {
-  const renderer = createFakeRenderer();
+  renderer = createFakeRenderer();
   server = createToolServer();
   app = await startApp([server, renderer]);
   await app.run(addDeviceByUrl(server.descriptionUrl));
@@ -75,4 +76,51 @@ test('after a timeout the remaining tracks fail without a request', async () => 
     Array(3).fill('timeout'),
   );
   expect(server.getActions('UpdateObject')).toHaveLength(1);
+});
+
+test('a retry finds a track that a timed-out request moved to another album', async () => {
+  const tags = { album: 'Currents' };
+  server.overrideAction('UpdateObject', { dropsResponse: true, count: 1 });
+  const tracks = (await editAlbum(tags, 5000)).map(({ track }) => track);
+
+  const results = await app.run(saveTagEdits(listTrackEdits(tracks, tags)));
+
+  expect(results.map(({ error }) => error)).toEqual([null, null, null]);
+});
+
+test('no item of the album view is read after the first write', async () => {
+  const albumId = server.getObjectId(ALBUM_PATH);
+
+  await editAlbum({ album: 'Currents' });
+
+  const actions = server.getActions();
+  const writeIndex = actions.findIndex(
+    ({ actionName }) => actionName === 'UpdateObject',
+  );
+  const objectIds = actions.slice(writeIndex).map(({ args }) => args.ObjectID);
+  expect(objectIds.filter(id => id?.startsWith(albumId))).toEqual([]);
+});
+
+test('a server that restarted without tag editing is read-only', async () => {
+  const edits = listTrackEdits(await listTracks(ALBUM_PATH), { year: 1999 });
+  await app.relaunch(() =>
+    server.setOptions({
+      transformResponse: response => ({
+        ...response,
+        body: response.body?.replace('>UpdateObject<', '>X_Other<'),
+      }),
+    }),
+  );
+
+  const [{ error }] = await app.run(saveTagEdits(edits));
+
+  expect(error.reason).toBe('readOnly');
+});
+
+test('editing the album that is playing does not interrupt it', async () => {
+  await app.run(playTracks({ tracks: await listTracks(ALBUM_PATH) }), 3000);
+
+  await editAlbum({ album: 'Currents' }, 10000);
+
+  expect(renderer.history).toMatchObject([{ title: 'Ebb', endedAtMs: null }]);
 });

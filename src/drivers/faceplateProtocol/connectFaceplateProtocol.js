@@ -1,4 +1,5 @@
 import { UpnpRefusedError } from '../../upnp/errors';
+import { connectTagEditing } from '../upnpAv/connectTagEditing';
 import { createFormatControl, createRoomTuningControl } from './deviceControls';
 import {
   createImportControl,
@@ -45,8 +46,8 @@ function bindService({ description, upnpClient }, name) {
 }
 
 /**
- * Supplies the services of docs/faceplate-protocol.md. The description lists
- * them, so detection sends no request.
+ * Supplies the services of docs/faceplate-protocol.md, which the description
+ * lists.
  *
  * @type {Driver}
  */
@@ -57,6 +58,11 @@ export async function connectFaceplateProtocol(context) {
     return invoke && create(invoke, descriptionUrl);
   };
   const jobs = createControl('Jobs', createJobsControl);
+  // Before its first rip or import, a server has no container to probe.
+  const tagEditing =
+    jobs && context.description.services.ContentDirectory
+      ? await connectTagEditing(context, { isKnownWritable: true })
+      : null;
   return {
     modelClass: MODEL_CLASSES.find(
       modelClass => modelClass === extensions.X_faceplateModelClass,
@@ -65,6 +71,7 @@ export async function connectFaceplateProtocol(context) {
       roomTuning: createControl('RoomTuning', createRoomTuningControl),
       format: createControl('AudioFormat', createFormatControl),
       jobs,
+      tagEditing,
       rip: jobs && createControl('Ripper', createRipControl),
       import: jobs && createControl('Importer', createImportControl),
       usbAudio: createControl('UsbAudio', createUsbAudioControl),

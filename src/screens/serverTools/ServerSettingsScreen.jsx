@@ -3,7 +3,7 @@ import { SectionTitle } from '../../components/screen/PageTitle';
 import { Card, RowCard } from '../../components/ui/Card';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { Text } from '../../components/ui/Text';
-import { changeRipDefaults } from '../../serverTools/serverStatusThunks';
+import { changeRipDefaults } from '../../serverTools/serverSettingsThunks';
 import { RipFormatControl } from './RipFormatControl';
 import { StorageBar } from './StorageBar';
 import { ToolScreen } from './ToolScreen';

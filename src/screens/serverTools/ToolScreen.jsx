@@ -12,9 +12,9 @@ import {
   PlaceholderBlock,
   PlaceholderRow,
 } from '../../components/ui/LoadingPlaceholder';
+import { isConnectionError } from '../../devices/deviceErrors';
 import { useLayout } from '../../hooks/useLayout';
 import { describeError } from '../../messages/describeError';
-import { isConnectionError } from '../../serverTools/createServerRequester';
 import { isJobRunning } from '../../serverTools/jobs';
 import { radii, sizes } from '../../theme/tokens';
 import { ServerChip } from './ServerChip';

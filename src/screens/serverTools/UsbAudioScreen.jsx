@@ -4,7 +4,7 @@ import { CardRow } from '../../components/ui/CardRow';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { Text } from '../../components/ui/Text';
 import { useLayout } from '../../hooks/useLayout';
-import { setUsbAudioMode } from '../../serverTools/serverStatusThunks';
+import { setUsbAudioMode } from '../../serverTools/serverSettingsThunks';
 import { DacDrawing } from './DacDrawing';
 import { ToolScreen } from './ToolScreen';
 import { usePendingCommand } from './usePendingCommand';

@@ -121,3 +121,18 @@ test('storage of unknown capacity reads as null', async () => {
 
   expect(await serverSettings.getStorage()).toBeNull();
 });
+
+test('a ready disc may have an empty Album', async () => {
+  const { rip } = await connectFaultyServer(/<Album>.*<\/Album>/s, '<Album/>');
+
+  expect(await rip.getDisc()).toMatchObject({ status: 'ready', album: null });
+});
+
+test('empty Sources is an empty list', async () => {
+  const controls = await connectFaultyServer(
+    /<Sources>.*<\/Sources>/s,
+    '<Sources/>',
+  );
+
+  expect(await controls.import.listSources()).toEqual([]);
+});

@@ -45,15 +45,20 @@ test('sends only the changed tags, to the original item', async () => {
   });
 });
 
-test('adds an absent tag and deletes an emptied one', async () => {
+test('adds an absent tag', async () => {
   const { server, readTrack, updateTags } = await connectServer({ year: null });
 
-  await updateTags(await readTrack(), { year: 1999, trackNumber: null });
+  await updateTags(await readTrack(), { year: 1999 });
 
-  expect(server.getTrack('Ebb')).toMatchObject({
-    year: 1999,
-    trackNumber: null,
-  });
+  expect(server.getTrack('Ebb').year).toBe(1999);
+});
+
+test('deletes an emptied tag', async () => {
+  const { server, readTrack, updateTags } = await connectServer();
+
+  await updateTags(await readTrack(), { genre: null });
+
+  expect(server.getTrack('Ebb').genre).toBeNull();
 });
 
 test('clears the year with an empty element', async () => {
@@ -112,10 +117,26 @@ test('an edit by someone else is a conflict', async () => {
   });
 });
 
-test('an object ID that now identifies another file is not edited', async () => {
+test('a change of album by someone else is a conflict for any edit', async () => {
   const { server, readTrack, updateTags } = await connectServer();
   const track = await readTrack();
-  server.updateTracks(() => true, { durationSec: 42 });
+  server.updateTracks(() => true, { album: 'Best of' });
+
+  await expect(updateTags(track, { genre: 'Folk' })).rejects.toMatchObject({
+    conflictingNames: ['album'],
+  });
+});
+
+test.each([
+  { durationSec: 42 },
+  { sampleRateHz: 96000 },
+  { title: 'Flow', trackNumber: 2 },
+  { title: 'Flow', sizeBytes: 1234 },
+  { album: 'Best of', trackNumber: 9 },
+])('an object ID that now has %j is another file', async properties => {
+  const { server, readTrack, updateTags } = await connectServer();
+  const track = await readTrack();
+  server.updateTracks(() => true, properties);
 
   await expect(updateTags(track, { genre: 'Folk' })).rejects.toMatchObject({
     reason: 'notFound',

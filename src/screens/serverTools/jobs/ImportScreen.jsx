@@ -1,85 +1,33 @@
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import Check from 'lucide-react-native/icons/check';
 import Usb from 'lucide-react-native/icons/usb';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { Artwork } from '../../../components/media/Artwork';
 import { RowCard } from '../../../components/ui/Card';
 import { CardRow } from '../../../components/ui/CardRow';
 import { EmptyState } from '../../../components/ui/EmptyState';
-import { Icon } from '../../../components/ui/Icon';
-import { PressableScale } from '../../../components/ui/PressableScale';
 import { Text } from '../../../components/ui/Text';
-import {
-  formatCount,
-  formatNumber,
-  joinDetails,
-} from '../../../lib/formatting';
+import { formatNumber } from '../../../lib/formatting';
 import { isJobRunning } from '../../../serverTools/jobs';
 import { startImport } from '../../../serverTools/jobThunks';
 import { selectDisplayedJob } from '../../../serverTools/serverToolsSlice';
-import { radii } from '../../../theme/tokens';
-import { createThemedStyles } from '../../../theme/useTheme';
-import { formatByteSize } from '../toolLabels';
 import { ToolScreen } from '../ToolScreen';
 import { useServerStatus } from '../useServerStatus';
-import { JobActions, StartJobButton } from './JobActions';
+import { describeSource, getSourceType } from './importSourceLabels';
+import { ImportSourceOption } from './ImportSourceOption';
+import { StartJobButton } from './JobActions';
 import { JobCard } from './JobCard';
-import { BusyServerNotice, getJobHeading, JobResultNotice } from './JobNotices';
+import { BusyServerNotice } from './JobNotices';
+import { JobScreen } from './JobScreen';
 
 const TITLE = 'Import';
 const FIELD_NAMES = ['job', 'importSources'];
 
-const getSourceType = source =>
-  source?.type === 'backup'
-    ? { icon: ArchiveRestore, label: 'Backup' }
-    : { icon: Usb, label: 'USB drive' };
-
-const describeSource = source =>
-  joinDetails(
-    getSourceType(source).label,
-    source?.fileCount && formatCount(source.fileCount, 'file'),
-    source?.sizeBytes && formatByteSize(source.sizeBytes),
-  );
-
-function SourceOption({ source, isSelected, onPress }) {
-  const styles = useStyles();
-  const description = describeSource(source);
-  return (
-    <PressableScale
-      role="radio"
-      aria-checked={isSelected}
-      aria-label={`${source.name}, ${description}`}
-      pressedScale={0.98}
-      style={[styles.option, isSelected && styles.selectedOption]}
-      onPress={onPress}
-    >
-      <Artwork
-        icon={getSourceType(source).icon}
-        radius={radii.field}
-        style={isSelected && styles.selectedIcon}
-      />
-      <View style={styles.optionText}>
-        <Text variant="titleMedium" numberOfLines={2}>
-          {source.name}
-        </Text>
-        <Text variant="caption" color="textSecondary">
-          {description}
-        </Text>
-      </View>
-      {isSelected && <Icon icon={Check} color="accent" />}
-    </PressableScale>
-  );
-}
-
-function ImportProgress({ job, status }) {
+function ImportProgress({ job }) {
   const { source, doneCount, totalCount, skippedCount, currentName } = job;
   const isRunning = isJobRunning(job);
   const remainingCount = totalCount - doneCount;
   return (
     <>
-      <JobResultNotice job={job} serverName={status.serverName} />
       <JobCard
         icon={getSourceType(source).icon}
         title={source?.name ?? 'Music'}
@@ -106,7 +54,6 @@ function ImportProgress({ job, status }) {
 
 export function ImportScreen({ route }) {
   const { serverId } = route.params;
-  const styles = useStyles();
   const dispatch = useDispatch();
   const status = useServerStatus(serverId, FIELD_NAMES);
   const job = useSelector(state =>
@@ -116,14 +63,9 @@ export function ImportScreen({ route }) {
 
   if (job) {
     return (
-      <ToolScreen
-        status={{ ...status, isLoaded: true }}
-        title={TITLE}
-        heading={getJobHeading(job)}
-        footer={<JobActions job={job} status={status} />}
-      >
-        <ImportProgress job={job} status={status} />
-      </ToolScreen>
+      <JobScreen job={job} status={status} title={TITLE}>
+        <ImportProgress job={job} />
+      </JobScreen>
     );
   }
 
@@ -155,7 +97,7 @@ export function ImportScreen({ route }) {
       ) : (
         <View role="radiogroup" style={styles.options}>
           {sources.map(source => (
-            <SourceOption
+            <ImportSourceOption
               key={source.id}
               source={source}
               isSelected={source === selectedSource}
@@ -171,23 +113,7 @@ export function ImportScreen({ route }) {
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   options: { gap: 10 },
-  option: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 14,
-    padding: 16,
-    borderRadius: radii.card,
-    borderWidth: 1,
-    borderColor: colors.divider,
-    backgroundColor: colors.surface,
-  },
-  selectedOption: {
-    borderColor: colors.accent,
-    backgroundColor: colors.surfaceAccent,
-  },
-  selectedIcon: { backgroundColor: colors.surface },
-  optionText: { flex: 1, gap: 2 },
   hint: { marginTop: 4 },
-}));
+});

@@ -16,9 +16,10 @@ import { RIP_FORMATS } from '../toolLabels';
 import { ToolScreen } from '../ToolScreen';
 import { useServerStatus } from '../useServerStatus';
 import { DiscTrackList } from './DiscTrackList';
-import { JobActions, StartJobButton } from './JobActions';
+import { StartJobButton } from './JobActions';
 import { JobCard } from './JobCard';
-import { BusyServerNotice, getJobHeading, JobResultNotice } from './JobNotices';
+import { BusyServerNotice } from './JobNotices';
+import { JobScreen } from './JobScreen';
 
 const TITLE = 'Rip a CD';
 const FIELD_NAMES = ['job', 'disc', 'ripDefaults'];
@@ -35,11 +36,10 @@ function DiscCard({ album, ...props }) {
   );
 }
 
-function RipProgress({ job, status }) {
+function RipProgress({ job }) {
   const { label, quality } = RIP_FORMATS[job.format];
   return (
     <>
-      <JobResultNotice job={job} serverName={status.serverName} />
       <DiscCard
         album={job.album}
         badge={joinDetails(label, quality)}
@@ -101,15 +101,17 @@ export function RipScreen({ route }) {
 
   if (job) {
     return (
-      <ToolScreen
-        status={{ ...status, isLoaded: true }}
+      <JobScreen
+        job={job}
+        status={status}
         title={TITLE}
-        heading={getJobHeading(job)}
-        eyebrow={joinDetails('Audio CD', formatCount(job.totalCount, 'track'))}
-        footer={<JobActions job={job} status={status} />}
+        eyebrow={joinDetails(
+          'Audio CD',
+          job.totalCount > 0 && formatCount(job.totalCount, 'track'),
+        )}
       >
-        <RipProgress job={job} status={status} />
-      </ToolScreen>
+        <RipProgress job={job} />
+      </JobScreen>
     );
   }
 

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { ConfirmDialog } from '../../../components/sheets/ConfirmDialog';
 
 /** Asks before the screen closes, by any button or gesture, while `isActive`. */
-export function DiscardGuard({ isActive }) {
+export function DiscardGuard({ isActive, isPartlySaved }) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
   usePreventRemove(isActive, ({ data }) => setBlockedAction(data.action));
@@ -15,9 +15,13 @@ export function DiscardGuard({ isActive }) {
 
   return (
     <ConfirmDialog
-      isVisible={blockedAction !== null}
+      isVisible={isActive && blockedAction !== null}
       title="Discard your changes?"
-      message="They haven’t been saved to the server."
+      message={
+        isPartlySaved
+          ? 'Tracks that are already saved keep them. The rest stay as they were.'
+          : 'They haven’t been saved to the server.'
+      }
       cancelLabel="Keep editing"
       confirmLabel="Discard"
       isDestructive

@@ -2,18 +2,18 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { StyleSheet } from 'react-native';
 import { RowCard } from '../../../components/ui/Card';
 import { CardRow } from '../../../components/ui/CardRow';
+import { isConnectionError } from '../../../devices/deviceErrors';
 import { formatCount } from '../../../lib/formatting';
 import { describeError } from '../../../messages/describeError';
-import { isConnectionError } from '../../../serverTools/createServerRequester';
 import { ToolBanner } from '../ToolScreen';
 import { MAX_LISTED_TRACK_COUNT } from './AlbumTrackList';
 import { TAG_LABELS } from './TagFields';
 
-function describeConflict({ currentTrack }, tags) {
+function describeConflict({ currentTrack, conflictingNames }) {
   if (!currentTrack) {
     return 'Someone else has edited this. Save again to use your changes.';
   }
-  const values = [...new Set(['title', ...Object.keys(tags)])].map(
+  const values = conflictingNames.map(
     name =>
       `${TAG_LABELS[name].toLowerCase()} ${currentTrack[name] ? `“${currentTrack[name]}”` : 'empty'}`,
   );
@@ -26,7 +26,7 @@ function describeSaveError(error, { serverName, tags }) {
     case 'conflict':
       return {
         title: 'Changed on the server',
-        message: describeConflict(error, tags),
+        message: describeConflict(error),
       };
     case 'readOnly':
       return {
@@ -43,8 +43,8 @@ function describeSaveError(error, { serverName, tags }) {
       };
     case 'notFound':
       return {
-        title: 'Moved or removed',
-        message: `${serverName} has rescanned its music. Go back and open it again.`,
+        title: 'Moved or changed',
+        message: `This has changed on ${serverName}. Go back and open it again.`,
       };
     default:
       return {

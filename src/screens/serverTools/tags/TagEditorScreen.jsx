@@ -84,10 +84,10 @@ function countRoutesToClose(navigation, object, edits) {
   return isShownBeneath && isRegrouped ? 2 : 1;
 }
 
-function TagForm({ object, loadedTracks, navigation }) {
+function TagForm({ object, initialTracks, navigation }) {
   const dispatch = useDispatch();
   const serverName = useServerName(object.serverId);
-  const form = useTagForm(loadedTracks);
+  const form = useTagForm(initialTracks);
   const { contentWidth } = useLayout();
   const { scrollRef, inputsRef, onFieldsLayout, revealResult } =
     useFormScroll();
@@ -165,7 +165,10 @@ function TagForm({ object, loadedTracks, navigation }) {
           )}
         </ScreenScrollView>
       </ServerScreen>
-      <DiscardGuard isActive={form.isDirty} />
+      <DiscardGuard
+        isActive={form.isDirty}
+        isPartlySaved={form.progress !== null || (isAlbum && hasFailures)}
+      />
     </>
   );
 }
@@ -176,7 +179,7 @@ export function TagEditorScreen({ route, navigation }) {
   const { tracks, error, retry } = useEditedTracks(object);
   if (tracks?.length > 0) {
     return (
-      <TagForm object={object} loadedTracks={tracks} navigation={navigation} />
+      <TagForm object={object} initialTracks={tracks} navigation={navigation} />
     );
   }
   return (

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { FieldError, TextField } from '../../../components/ui/TextField';
+import { isNumericTag } from '../../../serverTools/tagForm';
 
 export const TAG_LABELS = {
   title: 'Title',
@@ -10,11 +11,9 @@ export const TAG_LABELS = {
   trackNumber: 'Track number',
 };
 
-const isNumeric = tagName => tagName === 'year' || tagName === 'trackNumber';
-
 /** The inputs for `tagNames`. `inputsRef` receives them by tag name. */
 export function TagFields({ form, tagNames, inputsRef, onLayout }) {
-  const numericNames = tagNames.filter(isNumeric);
+  const numericNames = tagNames.filter(isNumericTag);
 
   function renderField(tagName, props) {
     const nextName = tagNames[tagNames.indexOf(tagName) + 1];
@@ -41,7 +40,7 @@ export function TagFields({ form, tagNames, inputsRef, onLayout }) {
   return (
     <View style={styles.fields} onLayout={onLayout}>
       {tagNames
-        .filter(tagName => !isNumeric(tagName))
+        .filter(tagName => !isNumericTag(tagName))
         .map(tagName =>
           renderField(tagName, {
             error: form.errors[tagName],

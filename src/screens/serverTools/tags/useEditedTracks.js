@@ -1,34 +1,28 @@
 import { useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { useIsRouteFocused } from '../../../hooks/useIsOnScreen';
-import { collectContainerTracks } from '../../../library/collectContainerTracks';
+import { loadAlbumTracks } from '../../../serverTools/tagThunks';
 
-/**
- * Returns the `tracks` that an edit of `object` applies to, null while they
- * load. An album loads again on focus, since one of its tracks may have been
- * edited meanwhile.
- */
+/** Returns the `tracks` that an edit of `object` applies to; null while loading. */
 export function useEditedTracks(object) {
   const dispatch = useDispatch();
-  const isFocused = useIsRouteFocused();
   const isTrack = object.kind === 'track';
   const [tracks, setTracks] = useState(isTrack ? [object] : null);
   const [error, setError] = useState(null);
   const [attemptCount, setAttemptCount] = useState(0);
 
   useEffect(() => {
-    if (isTrack || !isFocused) {
+    if (isTrack) {
       return undefined;
     }
     const controller = new AbortController();
     const { signal } = controller;
     setError(null);
-    dispatch(collectContainerTracks(object, { signal })).then(
+    dispatch(loadAlbumTracks(object, { signal })).then(
       albumTracks => !signal.aborted && setTracks(albumTracks),
       loadError => !signal.aborted && setError(loadError),
     );
     return () => controller.abort();
-  }, [attemptCount, dispatch, isFocused, isTrack, object]);
+  }, [attemptCount, dispatch, isTrack, object]);
 
   return { tracks, error, retry: () => setAttemptCount(attemptCount + 1) };
 }

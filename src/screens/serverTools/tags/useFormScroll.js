@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
+import { isNumericTag } from '../../../serverTools/tagForm';
 
 // The last row of fields with both of its error messages.
 const LAST_ROW_HEIGHT = 130;
@@ -25,7 +26,7 @@ export function useFormScroll() {
     } else {
       Keyboard.dismiss();
     }
-    const isInLastRow = tagName === 'year' || tagName === 'trackNumber';
+    const isInLastRow = isNumericTag(tagName);
     scrollRef.current?.scrollTo({
       y: isInLastRow ? fieldsBottomRef.current - LAST_ROW_HEIGHT : 0,
     });
