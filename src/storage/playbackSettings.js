@@ -33,15 +33,18 @@ export const QUEUE_CURSOR_SETTING = {
       ['minutes', 'endOfTrack'].includes(sleepTimer.kind)),
 };
 
-/** The tracks of one range of entry IDs, keyed by entry ID. */
+/** The tracks of one range of entry IDs, as `encodeTracks` returns them. */
 export function createQueueChunkSetting(chunkIndex) {
   return {
     key: `queue.tracks.${chunkIndex}`,
-    version: 1,
-    defaultValue: {},
-    isValid: tracksById =>
-      Object.values(tracksById).every(({ sourceType, objectId, title = '' }) =>
-        [sourceType, objectId, title].every(text => typeof text === 'string'),
+    version: 2,
+    defaultValue: [],
+    isValid: records =>
+      records.every(record =>
+        ['sourceType', 'objectId', 'title'].every(
+          name =>
+            typeof (name in record ? record : records[0])[name] === 'string',
+        ),
       ),
   };
 }

@@ -1,22 +1,15 @@
-import { createTrack } from '../../lib/mediaObjects';
 import {
   QUEUE_CURSOR_SETTING,
   QUEUE_ORDER_SETTING,
   createQueueChunkSetting,
 } from '../../storage/playbackSettings';
 import { MAX_QUEUE_LENGTH, getCurrentEntry } from './queueModel';
+import { decodeTracks, encodeTracks } from './trackEncoding';
 
 const CHUNK_SIZE = 200;
 const SAVE_DELAY_MS = 300;
 
 const getChunkIndex = entryId => Math.floor(Number(entryId) / CHUNK_SIZE);
-
-/** Omits what `createTrack` and resolution supply again. */
-function compactTrack({ kind, id, resources, ...fields }) {
-  return Object.fromEntries(
-    Object.entries(fields).filter(([, value]) => value !== null),
-  );
-}
 
 function groupByChunk(entries) {
   const entriesByChunk = new Map();
@@ -49,11 +42,11 @@ export function createQueueStorage(settingsStorage) {
       const chunkIndex = getChunkIndex(id);
       if (!chunks.has(chunkIndex)) {
         const setting = createQueueChunkSetting(chunkIndex);
-        chunks.set(chunkIndex, settingsStorage.read(setting));
+        chunks.set(chunkIndex, decodeTracks(settingsStorage.read(setting)));
       }
-      const fields = chunks.get(chunkIndex)[id];
-      if (fields && entries.length < MAX_QUEUE_LENGTH) {
-        entries.push({ id, track: createTrack(fields), browsedAtMs: null });
+      const track = chunks.get(chunkIndex).get(id);
+      if (track && entries.length < MAX_QUEUE_LENGTH) {
+        entries.push({ id, track, browsedAtMs: null });
       }
     }
     groupByChunk(entries).forEach((chunkEntries, chunkIndex) =>
@@ -101,12 +94,7 @@ export function createQueueStorage(settingsStorage) {
         );
         settingsStorage.write(
           createQueueChunkSetting(chunkIndex),
-          Object.fromEntries(
-            [...entriesById].map(([entryId, { track }]) => [
-              entryId,
-              compactTrack(track),
-            ]),
-          ),
+          encodeTracks([...entriesById.values()]),
         );
         storedChunks.set(chunkIndex, new Set(entriesById.values()));
         yield;
