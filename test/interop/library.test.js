@@ -44,26 +44,18 @@ async function openServer(programName) {
     return getRangeObjects(page).find(child => child.title === title);
   }
 
+  const collectTracks = async (...path) =>
+    store.dispatch(collectContainerTracks(await findChild(...path)));
+
   return {
     sections,
+    collectTracks,
     search: query => store.dispatch(searchSource(root, { query })),
-    collectTitles: async (...path) =>
-      getTitles(
-        await store.dispatch(collectContainerTracks(await findChild(...path))),
-      ),
+    collectTitles: async (...path) => getTitles(await collectTracks(...path)),
   };
 }
 
 describe.each(['minidlna', 'gerbera', 'rygelServer'])('%s', programName => {
-  // Gerbera gives no sign of which disc is the first.
-  const acceptedOrders =
-    programName === 'gerbera'
-      ? [
-          BOX_SET_TITLES,
-          [...BOX_SET_TITLES.slice(3), ...BOX_SET_TITLES.slice(0, 3)],
-        ]
-      : [BOX_SET_TITLES];
-
   test('has sections for artists, albums and folders', async () => {
     const { sections } = await openServer(programName);
 
@@ -75,16 +67,22 @@ describe.each(['minidlna', 'gerbera', 'rygelServer'])('%s', programName => {
   test('plays a two-disc set disc by disc', async () => {
     const { collectTitles } = await openServer(programName);
 
-    expect(acceptedOrders).toContainEqual(
-      await collectTitles('Album', 'Dances'),
-    );
+    expect(await collectTitles('Album', 'Dances')).toEqual(BOX_SET_TITLES);
+  });
+
+  test('numbers the discs of a two-disc set', async () => {
+    const { collectTracks } = await openServer(programName);
+
+    const tracks = await collectTracks('Album', 'Dances');
+
+    expect(tracks.map(track => track.discNumber)).toEqual([1, 1, 1, 2, 2, 2]);
   });
 
   test('plays each track of an artist once, in album order', async () => {
     const { collectTitles } = await openServer(programName);
 
-    expect(acceptedOrders).toContainEqual(
-      await collectTitles('Artist', 'Hanne Solvik'),
+    expect(await collectTitles('Artist', 'Hanne Solvik')).toEqual(
+      BOX_SET_TITLES,
     );
   });
 });

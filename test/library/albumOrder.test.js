@@ -1,7 +1,5 @@
-import {
-  groupDiscsByObjectId,
-  orderAlbumTracks,
-} from '../../src/library/paging/albumOrder';
+import { orderAlbumTracks } from '../../src/library/paging/albumOrder';
+import { orderByScannedDiscs } from '../../src/library/paging/scannedDiscs';
 import { createAlbumTracks } from '../fakes/mediaServer/tracks';
 import { buildTrack } from './support/memorySource';
 import { loadFirstPage, startLibrary } from './support/startLibrary';
@@ -72,10 +70,12 @@ test('gives each track the titles of its containers', async () => {
   expect(tracks[0].containerTitlePath).toEqual(['Album', 'Test Album']);
 });
 
-test('separates interleaved discs by the order in which they were scanned', () => {
+test('separates interleaved discs by the order in which they were scanned', async () => {
   const tracks = buildNumberedTracks([2, 1, 3, 2, 1]).reverse();
 
-  expect(groupDiscsByObjectId(tracks).map(track => track.objectId)).toEqual([
+  const orderedTracks = await orderByScannedDiscs({}, tracks);
+
+  expect(orderedTracks.map(track => track.objectId)).toEqual([
     '1',
     '0',
     '2',
@@ -84,6 +84,8 @@ test('separates interleaved discs by the order in which they were scanned', () =
   ]);
 });
 
-test('does not guess discs when the scan order mixes them', () => {
-  expect(groupDiscsByObjectId(buildNumberedTracks([2, 2, 1, 1]))).toBeNull();
+test('does not guess discs when the scan order mixes them', async () => {
+  expect(
+    await orderByScannedDiscs({}, buildNumberedTracks([2, 2, 1, 1])),
+  ).toBeNull();
 });

@@ -191,6 +191,21 @@ test('reloads the visible rows when the update ID changes', async () => {
   expect(getTitleAt(500)).toBe('Renamed 500');
 });
 
+test('reloads despite an equal update ID after a minute without a check', async () => {
+  const { source, listing, getTitleAt } = await openListing({
+    count: 10,
+    getUpdateId: async () => '1',
+  });
+  listing.stop();
+  source.getTitle = index => `Rebuilt ${index}`;
+  await jest.advanceTimersByTimeAsync(60000);
+
+  listing.start();
+  await flushPromises();
+
+  expect(getTitleAt(0)).toBe('Rebuilt 0');
+});
+
 test('sends no browse request while the update ID is unchanged', async () => {
   const { source } = await openListing({
     count: 1000,

@@ -210,3 +210,10 @@ test('finds any capital in byte order among digits, lowercase and accents', asyn
     { seed: 8, numRuns: 300 },
   );
 });
+
+test('isSortedByTitle rejects a first page of only first tracks', async () => {
+  const { firstPage } = await openLocator(generateTitles(100, LETTERS).sort());
+  const slots = firstPage.slots.map(track => ({ ...track, trackNumber: 1 }));
+
+  expect(isSortedByTitle({ ...firstPage, slots }, 100)).toBe(false);
+});

@@ -15,14 +15,23 @@ const MAX_INVERSION_RATIO = 0.05;
 // Up to this size, a first page without letters means numbered file names.
 const MAX_NUMBERED_DIRECTORY_SIZE = 500;
 
+/** Files named "01 Title" sort by title only among those of one track number. */
+function haveSameTrackNumber(objects) {
+  return objects.every(
+    ({ trackNumber }) => trackNumber && trackNumber === objects[0].trackNumber,
+  );
+}
+
 /** True when `firstPage` suggests a container of `objectCount` sorted titles. */
 export function isSortedByTitle(firstPage, objectCount) {
-  const titles = getRangeObjects(firstPage).map(({ title }) => title);
+  const objects = getRangeObjects(firstPage);
+  const titles = objects.map(({ title }) => title);
   const hasLetters = titles.some(title => getIndexLetter(title) !== NON_LETTER);
   return (
     titles.length > 0 &&
     objectCount >= MIN_INDEXED_OBJECT_COUNT &&
     (hasLetters || objectCount > MAX_NUMBERED_DIRECTORY_SIZE) &&
+    (firstPage.isLast || !haveSameTrackNumber(objects)) &&
     detectCollation(titles).inversionCount <=
       titles.length * MAX_INVERSION_RATIO
   );
@@ -103,9 +112,8 @@ function estimateIndex(letter, { lower, upper }) {
 }
 
 /**
- * Finds where a letter starts in `container` by binary search, in the source's
- * default order: a server-side sort makes every probe ten times slower. Probed
- * titles are kept, so each search shortens the later ones.
+ * Finds where a letter starts in `container` by binary search, in the order
+ * of its listing. Probed titles are kept, so each search shortens the later ones.
  */
 export function createLetterLocator({ source, container, firstPage }) {
   let samples = extractSamples(firstPage);

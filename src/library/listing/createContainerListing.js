@@ -1,6 +1,5 @@
 import { MAX_CONTAINER_OBJECT_COUNT } from '../libraryLimits';
 import { PAGE_SIZE } from '../paging/createPageStore';
-import { isSourceRoot } from '../sourceRoot';
 import {
   getEndProbePageIndex,
   getTotalCount,
@@ -108,7 +107,7 @@ export function createContainerListing({ container, source, pageStore }) {
     const isReload = pageIndex === 0 && snapshot !== EMPTY_SNAPSHOT;
     requests.set(pageIndex, controller);
     try {
-      if (isReload && !isSourceRoot(container)) {
+      if (isReload) {
         await source.verifyContainer?.(container);
       }
       const page = await pageStore.loadPage(container, pageIndex, { signal });

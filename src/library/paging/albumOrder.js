@@ -1,7 +1,7 @@
 const hasTrackNumber = track => track.trackNumber !== null;
 const hasDiscNumber = track => track.discNumber !== null;
 
-function compareByDiscAndTrack(left, right) {
+export function compareByDiscAndTrack(left, right) {
   return (
     (left.discNumber ?? 1) - (right.discNumber ?? 1) ||
     left.trackNumber - right.trackNumber
@@ -47,32 +47,4 @@ export function orderAlbumTracks(tracks) {
   const numberedTracks = inferDiscNumbers(tracks);
   const lastTrack = numberedTracks[numberedTracks.length - 1];
   return lastTrack.discNumber === discCount ? numberedTracks : null;
-}
-
-/**
- * Separates interleaved discs on a server that can neither number nor sort
- * them. Gerbera assigns object IDs in scan order, one directory after another.
- * Returns null unless that order splits `tracks` into complete discs. Which
- * disc is the first is unknown, so no disc number is set.
- */
-export function groupDiscsByObjectId(tracks) {
-  if (!tracks.every(({ objectId }) => /^\d+$/.test(objectId))) {
-    return null;
-  }
-  const discs = [];
-  for (const track of [...tracks].sort(
-    (left, right) => left.objectId - right.objectId,
-  )) {
-    const disc = discs[discs.length - 1];
-    if (disc?.every(({ trackNumber }) => trackNumber !== track.trackNumber)) {
-      disc.push(track);
-    } else {
-      discs.push([track]);
-    }
-  }
-  const isComplete = disc =>
-    disc.every(({ trackNumber }) => trackNumber <= disc.length);
-  return discs.every(isComplete)
-    ? discs.flatMap(disc => disc.sort(compareByDiscAndTrack))
-    : null;
 }

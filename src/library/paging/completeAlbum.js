@@ -1,5 +1,6 @@
-import { groupDiscsByObjectId, orderAlbumTracks } from './albumOrder';
+import { orderAlbumTracks } from './albumOrder';
 import { getRangeTracks, readNextRange, readRange } from './readRange';
+import { orderByScannedDiscs } from './scannedDiscs';
 
 /** A larger album, such as "Unknown Album", is paged in the source's order. */
 const MAX_ALBUM_TRACK_COUNT = 500;
@@ -47,7 +48,7 @@ export async function completeAlbum(source, album, firstRange, { signal }) {
       count: slots.length,
       signal,
     })) ??
-    groupDiscsByObjectId(tracks) ??
+    (await orderByScannedDiscs(source, tracks, { signal })) ??
     tracks;
   return {
     ...firstRange,

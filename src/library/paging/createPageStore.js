@@ -6,11 +6,14 @@ import { readRange } from './readRange';
 
 export const PAGE_SIZE = 50;
 const MAX_CACHED_OBJECT_COUNT = 10000;
+// A rebuilt database may count up to the same update ID, so an equal ID proves
+// nothing after a longer interval without a check.
+const MAX_CHECK_INTERVAL_MS = 30000;
 
 /**
  * Loads containers in pages of PAGE_SIZE children and caches them by size.
- * A page is a Range (see readRange.js). The first page of an album holds the
- * whole album in play order.
+ * A page is a Range (see readRange.js) with the `revision` of its source. The
+ * first page of an album holds the whole album in play order.
  */
 export function createPageStore({
   getSource,
@@ -23,7 +26,7 @@ export function createPageStore({
   // Cache keys include the revision, so a response that was requested before
   // an invalidation is never served after it.
   const revisions = new Map();
-  const updateIds = new Map();
+  const lastChecks = new Map();
   const listeners = new Set();
 
   /** Counts the invalidations of the source of `sourceReference`. */
@@ -41,6 +44,7 @@ export function createPageStore({
 
   async function readPage(container, pageIndex, signal) {
     const source = getSource(container);
+    const revision = getRevision(container);
     const earlierPageIndexes = pageIndex === 0 ? [] : [0, pageIndex - 1];
     const range = await readRange(source, container, {
       startingIndex: pageIndex * PAGE_SIZE,
@@ -50,9 +54,11 @@ export function createPageStore({
       ),
       signal,
     });
-    return isAlbum(container) && pageIndex === 0
-      ? completeAlbum(source, container, range, { signal })
-      : range;
+    const completeRange =
+      isAlbum(container) && pageIndex === 0
+        ? await completeAlbum(source, container, range, { signal })
+        : range;
+    return { ...completeRange, revision };
   }
 
   async function loadPage(container, pageIndex, { signal } = {}) {
@@ -72,16 +78,31 @@ export function createPageStore({
     listeners.forEach(listener => listener());
   }
 
+  function isCheckOverdue(sourceReference) {
+    const lastCheck = lastChecks.get(getSourceKey(sourceReference));
+    return Date.now() - lastCheck?.checkedAtMs > MAX_CHECK_INTERVAL_MS;
+  }
+
+  /** True when the IDs and URIs in `page` may identify other objects by now. */
+  function isPageStale(container, page) {
+    return (
+      page.revision !== getRevision(container) || isCheckOverdue(container)
+    );
+  }
+
   /**
-   * Invalidates the source when `updateId` differs from the last one. Null
-   * records a source that did not answer, so its return invalidates it.
+   * Invalidates the source when `updateId` differs from the last one or this
+   * check is overdue. Null records a source that did not answer, so its return
+   * invalidates it.
    */
   function recordUpdateId(sourceReference, updateId) {
     const sourceKey = getSourceKey(sourceReference);
+    const lastCheck = lastChecks.get(sourceKey);
     const hasChanged =
-      updateIds.has(sourceKey) && updateIds.get(sourceKey) !== updateId;
-    updateIds.set(sourceKey, updateId);
-    if (hasChanged && updateId !== null) {
+      lastCheck && updateId !== null && updateId !== lastCheck.updateId;
+    const isOverdue = isCheckOverdue(sourceReference);
+    lastChecks.set(sourceKey, { updateId, checkedAtMs: Date.now() });
+    if (hasChanged || isOverdue) {
       invalidateSource(sourceReference);
     }
   }
@@ -96,6 +117,7 @@ export function createPageStore({
     getCachedPage,
     loadPage,
     getRevision,
+    isPageStale,
     invalidateSource,
     recordUpdateId,
     subscribe,

@@ -1,3 +1,4 @@
+import { getListingSortCriteria } from '../containerKinds';
 import { getChildTitlePath } from '../sourceRoot';
 
 /**
@@ -51,7 +52,7 @@ export async function readRange(
       startingIndex: startingIndex + slots.length,
       requestedCount: count - slots.length,
       containerTitlePath: getChildTitlePath(container),
-      sortCriteria,
+      sortCriteria: sortCriteria ?? getListingSortCriteria(container),
       signal,
     };
     const response = await source.browse(request);

@@ -12,6 +12,7 @@ import { createServerSource } from './createServerSource';
  *   with `{artists, albums, tracks}`. `onResults` may receive partial results.
  * @property {() => Promise<boolean>} [canSearch] Absent when `search` always works.
  * @property {(field: string) => Promise<boolean>} [canSortBy]
+ * @property {(objectId: string, options: {signal}) => Promise<?object>} [getObject]
  * @property {(container: object) => Promise} [verifyContainer] Rejects with the
  *   code 'notFound' when the object ID no longer identifies that container.
  * @property {() => Promise<*>} [getUpdateId] Changes whenever the content does.

@@ -1,6 +1,7 @@
 import { hasCapability } from '../../upnp/searchCriteria';
 import { assertNotAborted, createLibraryError } from '../libraryErrors';
 import { searchServer } from '../search/searchServer';
+import { isSourceRoot } from '../sourceRoot';
 
 const CONNECTION_ERROR_CODES = ['timeout', 'unreachable'];
 const NO_SUCH_OBJECT_FAULT = 701;
@@ -47,11 +48,20 @@ export function createServerSource({
     return requestServer(upnpClient.getSystemUpdateId);
   }
 
+  function getObject(objectId, { signal } = {}) {
+    return requestServer(
+      description => upnpClient.getObject(description, objectId, { signal }),
+      signal,
+    );
+  }
+
   /** A rebuilt database drops the object ID or gives it to another container. */
-  async function verifyContainer({ objectId, title }) {
-    const currentTitle = await requestServer(description =>
-      upnpClient.getObject(description, objectId),
-    ).then(
+  async function verifyContainer(container) {
+    if (isSourceRoot(container)) {
+      return;
+    }
+    const { objectId, title } = container;
+    const currentTitle = await getObject(objectId).then(
       object => object?.title ?? title,
       error => {
         if (error.code !== 'fault') {
@@ -90,5 +100,13 @@ export function createServerSource({
     });
   }
 
-  return { browse, search, canSearch, canSortBy, verifyContainer, getUpdateId };
+  return {
+    browse,
+    search,
+    canSearch,
+    canSortBy,
+    getObject,
+    verifyContainer,
+    getUpdateId,
+  };
 }

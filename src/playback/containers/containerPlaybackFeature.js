@@ -1,19 +1,37 @@
-/** Lets the latest request to play a container cancel the earlier ones. */
+/**
+ * Arbitrates requests to play a container. A new request aborts one that is
+ * still waiting for its first tracks. It aborts the fill of the playing queue
+ * only once it has tracks itself, so a request that fails leaves that queue whole.
+ */
 function createQueueFillRequests() {
-  let controller = null;
-  return {
-    /** Aborts the previous request and returns the signal of the new one. */
-    begin() {
-      controller?.abort();
-      controller = new AbortController();
-      return controller.signal;
-    },
-    abort: () => controller?.abort(),
-  };
+  let waitingController = null;
+  let fillingController = null;
+
+  /** Returns the new request's `signal`, and `onStart` for its first tracks. */
+  function beginRequest() {
+    const controller = new AbortController();
+    waitingController?.abort();
+    waitingController = controller;
+    return {
+      signal: controller.signal,
+      onStart() {
+        fillingController?.abort();
+        fillingController = controller;
+        waitingController = null;
+      },
+    };
+  }
+
+  function abortRequests() {
+    waitingController?.abort();
+    fillingController?.abort();
+  }
+
+  return { beginRequest, abortRequests };
 }
 
 export const containerPlaybackFeature = {
   reducers: {},
   createServices: () => ({ queueFillRequests: createQueueFillRequests() }),
-  start: ({ services }) => services.queueFillRequests.abort,
+  start: ({ services }) => services.queueFillRequests.abortRequests,
 };

@@ -8,7 +8,6 @@ import { traverseRandomly } from '../../library/traversal/traverseRandomly';
 import { formatNumber } from '../../lib/formatting';
 import { describeError } from '../../messages/describeError';
 import { showMessage } from '../../messages/messagesSlice';
-import { selectQueue } from '../playbackSelectors';
 import { MAX_QUEUE_LENGTH } from '../queue/queueModel';
 import { addTracksToQueue, playTracksNext } from '../queueThunks';
 import { createQueueFiller } from './createQueueFiller';
@@ -31,9 +30,9 @@ const reportNoTracks = ({ title }) =>
 /** Runs `fillQueue({filler, services, signal})` and reports how the fill ended. */
 function runQueueFill(container, fillerOptions, fillQueue) {
   return async (dispatch, getState, services) => {
-    const signal = services.queueFillRequests.begin();
+    const { signal, onStart } = services.queueFillRequests.beginRequest();
     const filler = createQueueFiller(
-      { dispatch, getState, signal },
+      { dispatch, getState, signal, onStart },
       fillerOptions,
     );
     try {
@@ -41,7 +40,9 @@ function runQueueFill(container, fillerOptions, fillQueue) {
       filler.flush();
     } catch (error) {
       filler.flush();
-      if (filler.isCurrent()) {
+      // Browse explains a container that has moved.
+      const hasMoved = filler.hasStarted() && error.code === 'notFound';
+      if (filler.isCurrent() && !hasMoved) {
         dispatch(reportError(error, container));
       }
       return;
@@ -51,7 +52,7 @@ function runQueueFill(container, fillerOptions, fillQueue) {
     }
     if (!filler.hasStarted()) {
       dispatch(reportNoTracks(container));
-    } else if (selectQueue(getState()).entries.length === MAX_QUEUE_LENGTH) {
+    } else if (filler.hasOverflowed()) {
       const outcome = fillerOptions.shuffle
         ? `They were picked from all of “${container.title}”.`
         : 'The rest were left out.';
@@ -71,36 +72,62 @@ export function playContainer(container, { shuffle = false } = {}) {
   );
 }
 
+async function prependEarlierTracks(
+  source,
+  container,
+  { endIndex, filler, signal },
+) {
+  let hasCapacity = filler.flush();
+  for (
+    let index = endIndex;
+    index > 0 && hasCapacity;
+    index -= PRECEDING_RANGE_SIZE
+  ) {
+    const startingIndex = Math.max(0, index - PRECEDING_RANGE_SIZE);
+    const range = await readRange(source, container, {
+      startingIndex,
+      count: index - startingIndex,
+      signal,
+    });
+    hasCapacity = filler.prepend(getRangeTracks(range));
+  }
+}
+
 /**
  * Plays `track` of the loaded `page` at once, then queues the other tracks
- * that `container` holds directly: those after it first.
+ * that `container` holds directly: those after it first. The tracks of a stale
+ * page are resolved before they play, like those of a playlist.
  */
 export function playFromRow({ container, page, track }) {
-  const startIndex = getRangeTracks(page).indexOf(track);
-  return runQueueFill(
-    container,
-    { startIndex },
-    async ({ filler, services, signal }) => {
-      const source = services.librarySources.getSource(container);
+  return (dispatch, getState, { librarySources, pageStore }) => {
+    const source = librarySources.getSource(container);
+    const isStale = pageStore.isPageStale(container, page);
+
+    async function fillQueue({ filler, signal }) {
       await forEachRange(source, container, {
         firstRange: page,
         signal,
-        onRange: range => filler.append(getRangeTracks(range)),
+        async onRange(range) {
+          const hasCapacity = filler.append(getRangeTracks(range));
+          if (isStale && range === page) {
+            await source.verifyContainer?.(container);
+          }
+          return hasCapacity;
+        },
       });
-      let endIndex = page.startingIndex;
-      let hasCapacity = filler.flush();
-      while (endIndex > 0 && hasCapacity) {
-        const startingIndex = Math.max(0, endIndex - PRECEDING_RANGE_SIZE);
-        const range = await readRange(source, container, {
-          startingIndex,
-          count: endIndex - startingIndex,
-          signal,
-        });
-        hasCapacity = filler.prepend(getRangeTracks(range));
-        endIndex = startingIndex;
-      }
-    },
-  );
+      const endIndex = page.startingIndex;
+      await prependEarlierTracks(source, container, {
+        endIndex,
+        filler,
+        signal,
+      });
+    }
+
+    const startIndex = getRangeTracks(page).indexOf(track);
+    return dispatch(
+      runQueueFill(container, { startIndex, isSaved: isStale }, fillQueue),
+    );
+  };
 }
 
 /**

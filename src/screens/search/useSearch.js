@@ -6,6 +6,8 @@ import { NO_RESULTS } from '../../library/search/searchResults';
 import { searchSource } from '../../library/search/searchThunks';
 
 const DEBOUNCE_MS = 300;
+// A server may have given the IDs in older results to other objects.
+const MAX_RESULT_AGE_MS = 60000;
 const NO_OUTCOMES = {};
 
 /**
@@ -18,7 +20,8 @@ const NO_OUTCOMES = {};
 
 /**
  * Searches the source of each of `containers` in parallel, once typing pauses.
- * Earlier results stay until newer ones arrive.
+ * Earlier results stay until newer ones arrive. Old results are renewed when
+ * the screen is visible again.
  *
  * @returns {{searches: SourceSearch[], retry: Function}} No searches for a blank `query`.
  */
@@ -43,16 +46,23 @@ export function useSearch(containers, query, { canFilter = false } = {}) {
 
   const startSearches = useLatestCallback(signal => {
     for (const { container, status } of searches) {
-      if (status === 'searching') {
-        runSearch(container, signal);
+      const ageMs = Date.now() - outcomes[container.id]?.reportedAtMs;
+      if (status === 'searching' || ageMs > MAX_RESULT_AGE_MS) {
+        runSearch(container, { signal, isRenewal: status === 'finished' });
       }
     }
   });
 
-  async function runSearch(container, signal) {
+  async function runSearch(container, { signal, isRenewal }) {
     function report(status, results, error = null) {
       if (!signal.aborted) {
-        const outcome = { requestKey, status, results, error };
+        const outcome = {
+          requestKey,
+          status,
+          results,
+          error,
+          reportedAtMs: Date.now(),
+        };
         setOutcomes(current => ({ ...current, [container.id]: outcome }));
       }
     }
@@ -62,7 +72,10 @@ export function useSearch(containers, query, { canFilter = false } = {}) {
           query: trimmedQuery,
           canFilter,
           signal,
-          onResults: partialResults => report('searching', partialResults),
+          // Partial results would shorten the list under the user's finger.
+          onResults: isRenewal
+            ? undefined
+            : partialResults => report('searching', partialResults),
         }),
       );
       report(results ? 'finished' : 'unsupported', results);

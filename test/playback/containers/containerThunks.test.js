@@ -1,4 +1,5 @@
 import { collectContainerTracks } from '../../../src/library/collectContainerTracks';
+import { libraryChanged } from '../../../src/library/libraryActions';
 import { selectMessages } from '../../../src/messages/messagesSlice';
 import {
   addObjectsToQueue,
@@ -11,7 +12,10 @@ import {
 } from '../../../src/playback/playbackSelectors';
 import { clearQueue } from '../../../src/playback/queueThunks';
 import { createAlbumTracks } from '../../fakes/mediaServer/tracks';
-import { startLibrary } from '../../library/support/startLibrary';
+import {
+  loadFirstPage,
+  startLibrary,
+} from '../../library/support/startLibrary';
 
 jest.useFakeTimers();
 
@@ -101,6 +105,49 @@ test('plays the later of two requests although the earlier answers first', async
   expect(getQueuedTitles(store)).toEqual(['Ridge', 'Col']);
 });
 
+test('keeps filling the queue when a later request finds no tracks', async () => {
+  const { store, server, directory } = await startWithDirectory(900);
+  server.overrideAction('Browse', { delayMs: 1000 });
+  store.dispatch(playContainer(directory));
+  await jest.advanceTimersByTimeAsync(1500);
+
+  store.dispatch(playContainer({ ...directory, id: 'gone', objectId: 'gone' }));
+  await jest.advanceTimersByTimeAsync(10000);
+
+  expect(getQueuedTitles(store)).toHaveLength(900);
+});
+
+describe('a row that is stale after a database rebuild', () => {
+  async function tapStaleRow({ title = 'Everything' } = {}) {
+    const library = await startWithDirectory(120);
+    const { store, server, directory } = library;
+    const page = await store.dispatch(loadFirstPage(directory));
+    server.rebuildDatabase();
+    store.dispatch(libraryChanged(directory));
+    store.dispatch(
+      playFromRow({
+        container: { ...directory, title },
+        page,
+        track: page.slots[7],
+      }),
+    );
+    await jest.advanceTimersByTimeAsync(3000);
+    return library;
+  }
+
+  test('plays the track that it shows', async () => {
+    const { renderer } = await tapStaleRow();
+
+    expect(renderer.getPlayedTitles()).toEqual(['000007']);
+  });
+
+  test('queues only its page when another container has the ID', async () => {
+    const { store } = await tapStaleRow({ title: 'Concerts' });
+
+    expect(getQueuedTitles(store)).toHaveLength(50);
+  });
+});
+
 test('plays a tapped row within its whole container', async () => {
   const { store, directory } = await startWithDirectory(900);
   const page = await store.dispatch((dispatch, getState, { pageStore }) =>
@@ -125,6 +172,14 @@ test('shuffles every track of a container with an unknown total', async () => {
   await store.dispatch(playContainer(directory, { shuffle: true }));
 
   expect(new Set(getQueuedTitles(store)).size).toBe(230);
+});
+
+test('queues exactly the limit without a message', async () => {
+  const { store, directory } = await startWithDirectory(20000);
+
+  await store.dispatch(playContainer(directory));
+
+  expect(getMessageTexts(store)).toEqual([]);
 });
 
 describe('a container beyond the queue limit', () => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeMediaServer } from '../../fakes/fakeMediaServer';
 import {
   advanceTime,
@@ -82,4 +82,16 @@ test('says when nothing matches', async () => {
   await typeQuery('zither');
 
   expect(await findText('Nothing found')).toBeOnTheScreen();
+});
+
+test('renews old results when the app returns', async () => {
+  const { platform, cellar } = await openSearch();
+  await typeQuery('ridge');
+  act(() => platform.setAppState('background'));
+  cellar.updateTracks(() => true, { title: 'Ridge Path' });
+  await advanceTime(61000);
+
+  act(() => platform.setAppState('active'));
+
+  expect(await findText('Ridge Path')).toBeOnTheScreen();
 });
