@@ -18,7 +18,6 @@ import {
 const CONTROL_CHARACTER_PATTERN = /[\u0000-\u001f\u007f]/;
 
 const SETTER_NAMES = {
-  deviceName: 'setDeviceName',
   standbyMode: 'setStandbyMode',
   isAutoOffEnabled: 'setAutoOff',
   brightness: 'setBrightness',
@@ -45,7 +44,7 @@ function validateName(name, maxNameBytes) {
 export const loadDeviceSettings = () => async (dispatch, getState) => {
   const { id: deviceId, name } = selectActiveDevice(getState());
   try {
-    const [settings] = await Promise.all([
+    await Promise.all([
       dispatch(readStatusField(deviceId, 'settings')),
       dispatch(
         refreshStatusFields(deviceId, [
@@ -55,12 +54,6 @@ export const loadDeviceSettings = () => async (dispatch, getState) => {
         ]),
       ),
     ]);
-    const deviceName = settings?.deviceName;
-    // A reading that a rename has superseded is not stored.
-    const storedSettings = selectDeviceStatus(getState(), deviceId).settings;
-    if (deviceName && deviceName === storedSettings?.deviceName) {
-      dispatch(deviceRenamed({ deviceId, name: deviceName }));
-    }
     return null;
   } catch (error) {
     return describeError(error, name);
@@ -108,7 +101,11 @@ const saveName = (text, save) => async (dispatch, getState) => {
 export const renameDevice = text => dispatch =>
   dispatch(
     saveName(text, async (deviceId, name) => {
-      await dispatch(writeSetting(deviceId, 'deviceName', name));
+      await dispatch(
+        writeStatusField(deviceId, 'deviceName', name, controls =>
+          controls.settings.setDeviceName(name),
+        ),
+      );
       dispatch(deviceRenamed({ deviceId, name }));
     }),
   );

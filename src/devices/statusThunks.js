@@ -1,6 +1,6 @@
 import { describeError } from '../messages/describeError';
 import { showMessage } from '../messages/messagesSlice';
-import { pollFailed, pollSucceeded } from './deviceActions';
+import { deviceRenamed, pollFailed, pollSucceeded } from './deviceActions';
 import { createDeviceError, isConnectionError } from './deviceErrors';
 import {
   selectActiveDeviceId,
@@ -17,6 +17,10 @@ const FIELD_READERS = {
   volume: ['volume', volume => volume.getVolume()],
   tone: ['tone', tone => tone.getTone()],
   format: ['format', format => format.getFormat()],
+  deviceName: [
+    'settings',
+    async settings => (await settings.getDeviceName?.()) ?? null,
+  ],
   settings: ['settings', settings => settings.getSettings()],
   roomTuning: ['roomTuning', roomTuning => roomTuning.getStatus()],
   streamingLinkStatus: ['streaming', streaming => streaming.getLinkStatus()],
@@ -29,6 +33,7 @@ const POLLED_FIELDS = [
   'volume',
   'tone',
   'format',
+  'deviceName',
 ];
 
 /** Returns the controls of `deviceId`, or throws an 'unreachable' error. */
@@ -87,10 +92,19 @@ export const readActiveInput = deviceId => async (dispatch, getState) => {
   return getInputs().find(({ id }) => id === activeInputId) ?? null;
 };
 
+/** Gives the device's record the name that the device last reported. */
+const adoptReportedName = deviceId => (dispatch, getState) => {
+  const { deviceName: name } = selectDeviceStatus(getState(), deviceId);
+  if (name && name !== selectDeviceById(getState(), deviceId)?.name) {
+    dispatch(deviceRenamed({ deviceId, name }));
+  }
+};
+
 const readPolledFields = deviceId => (dispatch, getState, services) =>
-  services.runDeviceTaskOnce(`poll:${deviceId}`, () =>
-    dispatch(readStatusFields(deviceId, POLLED_FIELDS)),
-  );
+  services.runDeviceTaskOnce(`poll:${deviceId}`, async () => {
+    await dispatch(readStatusFields(deviceId, POLLED_FIELDS));
+    dispatch(adoptReportedName(deviceId));
+  });
 
 const pollAmplifier = deviceId => (dispatch, getState, services) =>
   services.runDeviceTaskOnce(`amplifier:${deviceId}`, () =>

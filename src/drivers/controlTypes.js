@@ -150,10 +150,11 @@
  * A setter exists only when the device has that setting.
  *
  * @typedef {object} SettingsControl
- * @property {() => Promise<object>} getSettings Any of `deviceName`,
+ * @property {() => Promise<object>} getSettings Any of
  *   `standbyMode` and `standbyModes` ('off', 'on', 'auto'), `isAutoOffEnabled`,
  *   `brightness` and `brightnessRange` (`{min, max, step}`; -1 is automatic).
  * @property {number} maxNameBytes
+ * @property {() => Promise<?string>} [getDeviceName] Read on every poll.
  * @property {(name: string) => Promise} [setDeviceName]
  * @property {(id: string, name: string) => Promise} [setInputName]
  * @property {(mode: string) => Promise} [setStandbyMode]

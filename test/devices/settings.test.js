@@ -28,6 +28,13 @@ test('a slow reading does not undo a rename', async () => {
   expect(app.select(selectActiveDevice).name).toBe('Office');
 });
 
+test('a device renamed by another app appears at the next poll', async () => {
+  const { app, amplifier } = await startWithAmplifier();
+  amplifier.setOptions({ name: 'Office' });
+  await advanceTime(POLL_MS);
+  expect(app.select(selectActiveDevice).name).toBe('Office');
+});
+
 test('an input renamed by another app appears at the next poll', async () => {
   const { app, amplifier } = await startWithAmplifier();
   amplifier.state.inputNames.phono = 'Turntable';

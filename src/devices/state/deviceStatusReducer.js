@@ -19,6 +19,7 @@ export const INITIAL_DEVICE_STATUS = Object.freeze({
   volume: null,
   tone: null,
   format: null,
+  deviceName: null,
   settings: null,
   roomTuning: null,
   streamingLinkStatus: 'unknown',

@@ -14,13 +14,11 @@ export function createSettingsControl(api, features) {
     : ['off', 'on'];
 
   async function getSettings() {
-    const [findName, standby, functionStatus] = await Promise.all([
-      readNames(api),
+    const [standby, functionStatus] = await Promise.all([
       hasStandbyMode && ignoreFault(api.read('system/getNetworkStandby')),
       (hasAutoOff || brightnessRange) && api.read('system/getFuncStatus'),
     ]);
     return {
-      deviceName: findName('zone_list', 'main'),
       ...(standby && {
         standbyMode: standby.network_standby,
         standbyModes,
@@ -42,6 +40,7 @@ export function createSettingsControl(api, features) {
   return {
     maxNameBytes: MAX_NAME_BYTES,
     getSettings,
+    getDeviceName: async () => (await readNames(api))('zone_list', 'main'),
     setDeviceName: name => setName('main', name),
     setInputName: setName,
     ...(hasStandbyMode && {

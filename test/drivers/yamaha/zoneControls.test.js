@@ -49,7 +49,7 @@ test('selects the CD input without starting the disc', async () => {
 test('a device name keeps its special characters', async () => {
   const { settings } = await connectDevice();
   await settings.setDeviceName('R&B "Küche" 日本');
-  expect((await settings.getSettings()).deviceName).toBe('R&B "Küche" 日本');
+  expect(await settings.getDeviceName()).toBe('R&B "Küche" 日本');
 });
 
 test('lists an input under its new name', async () => {
