@@ -18,17 +18,19 @@ import {
 import { playbackReducer } from './playbackSlice';
 import { queueReducer } from './queue/queueSlice';
 
-function followDevice({ getState, services, startListening }) {
+function listenToDevice({ getState, services, startListening }) {
   const { playbackController } = services;
   const { getPlayer } = playbackController;
 
   startListening({
     predicate: createChangePredicate(selectActiveDeviceId),
-    effect: () =>
+    effect: () => {
       playbackController.attachDevice(
         selectActiveDeviceId(getState()),
         playbackController.getPositionSec(),
-      ),
+      );
+      playbackController.sleepTimer.handleDeviceChange();
+    },
   });
   startListening({
     predicate: action =>
@@ -42,7 +44,10 @@ function followDevice({ getState, services, startListening }) {
   });
   startListening({
     predicate: createChangePredicate(selectIsAppActive),
-    effect: () => getPlayer().poller.refreshNow(),
+    effect: () => {
+      playbackController.sleepTimer.reschedule();
+      getPlayer().poller.refreshNow();
+    },
   });
   startListening({
     predicate: createChangePredicate(selectIsNowPlayingVisible),
@@ -57,7 +62,7 @@ function followDevice({ getState, services, startListening }) {
   });
 }
 
-function followQueue({ services, startListening }) {
+function listenToQueue({ services, startListening }) {
   const { getPlayer } = services.playbackController;
 
   startListening({
@@ -106,8 +111,8 @@ export const playbackFeature = {
       selectActiveDeviceId(context.getState()),
       positionSec,
     );
-    followDevice(context);
-    followQueue(context);
+    listenToDevice(context);
+    listenToQueue(context);
     return () => {
       saveNow();
       playbackController.stop();

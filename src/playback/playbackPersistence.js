@@ -1,9 +1,11 @@
 import { selectIsAppActive } from '../devices/deviceSelectors';
+import { createChangePredicate } from '../lib/createChangePredicate';
 import { isShallowEqual } from '../lib/isShallowEqual';
 import {
   selectCurrentEntry,
   selectPosition,
   selectQueue,
+  selectQueueEntries,
   selectSleepTimer,
 } from './playbackSelectors';
 import { queueRestored } from './queue/queueSlice';
@@ -36,9 +38,7 @@ export function startPlaybackPersistence(context) {
   const storage = createQueueStorage(settingsStorage);
   const { queue, positionSec, sleepTimer } = storage.read();
   dispatch(queueRestored(queue));
-  if (sleepTimer && (sleepTimer.endsAtMs ?? Infinity) > Date.now()) {
-    playbackController.restoreSleepTimer(sleepTimer);
-  }
+  playbackController.sleepTimer.restore(sleepTimer);
 
   function saveCursor() {
     storage.saveCursor(
@@ -55,8 +55,7 @@ export function startPlaybackPersistence(context) {
   }
 
   startListening({
-    predicate: (action, state, previousState) =>
-      selectQueue(state).entries !== selectQueue(previousState).entries,
+    predicate: createChangePredicate(selectQueueEntries),
     effect: () => storage.saveEntries(selectQueue(getState())),
   });
   startListening({

@@ -3,8 +3,10 @@ import {
   selectActiveDevice,
   selectActiveDeviceId,
   selectConnectionStatus,
+  selectDeviceById,
 } from '../devices/deviceSelectors';
 import { PHONE_DEVICE_ID } from '../devices/phoneDevice';
+import { isRemovable } from '../library/containerKinds';
 import { getLockAdvice } from './lockAdvice';
 import { selectHasBackgroundSession } from './mediaSession/mediaSessionSlice';
 import { getNextEntry } from './queue/playOrder';
@@ -46,6 +48,23 @@ export const selectPlaybackStatus = state =>
 export const selectIsPhoneOutput = state =>
   selectActiveDeviceId(state) === PHONE_DEVICE_ID;
 
+/** True if the app's timers and requests keep running while the phone is locked. */
+export const selectRunsInBackground = state =>
+  selectIsPhoneOutput(state) || selectHasBackgroundSession(state);
+
+export const selectStopsAtTrackEnd = state =>
+  selectSleepTimer(state)?.kind === 'endOfTrack';
+
+/** Says why the current track cannot move to `deviceId`; null if it can. */
+export function selectMoveRestriction(state, deviceId) {
+  const track = selectCurrentEntry(state)?.track;
+  if (!track || !isRemovable(track) || track.serverId === deviceId) {
+    return null;
+  }
+  const deviceName = selectDeviceById(state, track.serverId)?.name;
+  return `“${track.title}” plays only on ${deviceName ?? 'its own device'}.`;
+}
+
 const selectIsControllable = state =>
   selectActiveDeviceId(state) !== null &&
   selectPlaybackStatus(state) !== 'unknown' &&
@@ -74,6 +93,7 @@ export const selectLockAdvice = createSelector(
     selectQueue,
     state => selectActiveDevice(state)?.name ?? null,
     selectIsPhoneOutput,
+    selectStopsAtTrackEnd,
     selectHasBackgroundSession,
     state => state.playback.deviceFeatures.hasDeviceQueue,
     state => state.playback.deviceQueueUpcomingCount,
@@ -82,6 +102,7 @@ export const selectLockAdvice = createSelector(
     queue,
     deviceName,
     isPhoneOutput,
+    stopsAtTrackEnd,
     hasBackgroundSession,
     hasDeviceQueue,
     deviceQueueUpcomingCount,
@@ -90,6 +111,7 @@ export const selectLockAdvice = createSelector(
       queue,
       deviceName,
       isPhoneOutput,
+      stopsAtTrackEnd,
       hasBackgroundSession,
       hasDeviceQueue,
       deviceQueueUpcomingCount,
@@ -99,7 +121,7 @@ export const selectLockAdvice = createSelector(
 /** Lists only the timers that fire while the phone is locked. */
 export const selectSleepTimerOptions = createSelector(
   [
-    state => selectIsPhoneOutput(state) || selectHasBackgroundSession(state),
+    selectRunsInBackground,
     state => state.playback.deviceFeatures.sleepMinuteOptions,
     state =>
       selectExternalTrack(state)

@@ -1,7 +1,15 @@
-import { selectActiveDeviceId } from '../devices/deviceSelectors';
+import {
+  selectActiveDeviceId,
+  selectDeviceById,
+} from '../devices/deviceSelectors';
 import { activateDevice } from '../devices/deviceThunks';
+import { PHONE_DEVICE_ID } from '../devices/phoneDevice';
+import { describeError } from '../messages/describeError';
+import { showMessage } from '../messages/messagesSlice';
+import { isNoResponseError } from './controller/outputs';
 import {
   selectExternalTrack,
+  selectMoveRestriction,
   selectPlaybackStatus,
   selectQueue,
 } from './playbackSelectors';
@@ -59,19 +67,58 @@ export const resumeQueue =
       positionSec: playbackController.getPositionSec(),
     });
 
-/** Stops the active device and continues on `deviceId` at the same position. */
+/** Resolves with the reason why the music cannot move to `deviceId`, or null. */
+async function findMoveObstacle(state, deviceRegistry, deviceId) {
+  const restriction = selectMoveRestriction(state, deviceId);
+  if (restriction !== null || deviceId === PHONE_DEVICE_ID) {
+    return restriction;
+  }
+  const controls = await deviceRegistry.connectDevice(deviceId);
+  // In standby, a device may answer only through its power control.
+  const request = controls?.power?.getPower() ?? controls?.output.getStatus();
+  const isReachable = await request?.then(
+    () => true,
+    error => !isNoResponseError(error),
+  );
+  const { name } = selectDeviceById(state, deviceId);
+  return isReachable ? null : describeError({ code: 'unreachable' }, name);
+}
+
+/**
+ * Stops the active device and continues on `deviceId` at the same position.
+ * Choosing yet another device meanwhile abandons the move.
+ */
 export const moveQueueToDevice =
   deviceId =>
-  async (dispatch, getState, { playbackController }) => {
-    if (deviceId === selectActiveDeviceId(getState())) {
+  async (dispatch, getState, { deviceRegistry, playbackController }) => {
+    const sourceDeviceId = selectActiveDeviceId(getState());
+    const isAbandoned = () =>
+      selectActiveDeviceId(getState()) !== sourceDeviceId;
+    if (deviceId === sourceDeviceId) {
+      return;
+    }
+    const obstacle = await findMoveObstacle(
+      getState(),
+      deviceRegistry,
+      deviceId,
+    );
+    if (isAbandoned()) {
+      return;
+    }
+    if (obstacle !== null) {
+      dispatch(showMessage({ text: obstacle }));
       return;
     }
     const wasPlaying = playbackController.isQueuePlaying();
-    const positionSec = playbackController.getPositionSec();
-    await playbackController.cueCurrentEntry({ positionSec });
-    await dispatch(activateDevice(deviceId));
-    if (wasPlaying) {
-      await playbackController.playCurrentEntry({ positionSec });
+    await playbackController.cueCurrentEntry({
+      positionSec: playbackController.getPositionSec(),
+    });
+    if (!isAbandoned()) {
+      // The device becomes active at once; only its connection is awaited.
+      await Promise.all([
+        dispatch(activateDevice(deviceId)),
+        wasPlaying && dispatch(resumeQueue()),
+      ]);
     }
   };
 
@@ -79,4 +126,4 @@ export const moveQueueToDevice =
 export const setSleepTimer =
   request =>
   (dispatch, getState, { playbackController }) =>
-    playbackController.setSleepTimer(request);
+    playbackController.sleepTimer.set(request);

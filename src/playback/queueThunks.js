@@ -1,3 +1,4 @@
+import { formatCount, formatNumber } from '../lib/formatting';
 import { showMessage } from '../messages/messagesSlice';
 import {
   selectCurrentEntry,
@@ -8,12 +9,14 @@ import {
 import {
   MAX_QUEUE_LENGTH,
   findEntryIndex,
+  getCurrentEntry,
   getFreeCapacity,
+  removeEntries,
 } from './queue/queueModel';
 import {
   entriesRemoved,
-  entryInserted,
   entryMoved,
+  entryRestored,
   entrySelected,
   queueCleared,
   queueReplaced,
@@ -27,23 +30,52 @@ import { createShuffleSeed } from './queue/shuffle';
 import { getSuccessorEntry } from './queue/playOrder';
 
 const NEXT_REPEAT_MODES = { off: 'all', all: 'one', one: 'off' };
-const LIMIT_TEXT = `The queue holds up to ${MAX_QUEUE_LENGTH.toLocaleString('en-US')} tracks.`;
+
+export const QUEUE_LIMIT_TEXT = `The queue holds up to ${formatCount(MAX_QUEUE_LENGTH, 'track')}.`;
 
 const getBrowsedAtMs = isSaved => (isSaved ? null : Date.now());
 
 const showUndoMessage = (text, reduxAction) =>
   showMessage({ text, action: { label: 'Undo', reduxAction } });
 
+/** Returns a function that puts the current entry in the present playback state. */
+function capturePlayback(controller) {
+  const positionSec = controller.getPositionSec();
+  return controller.isQueuePlaying()
+    ? () => controller.playCurrentEntry({ positionSec })
+    : () => controller.cueCurrentEntry({ positionSec });
+}
+
 /** Returns a thunk that puts back the queue and playback as they are now. */
 function createUndoThunk(state, controller) {
   const queue = selectQueue(state);
-  const positionSec = controller.getPositionSec();
-  const wasPlaying = controller.isQueuePlaying();
-  return dispatch => {
-    dispatch(queueRestored(queue));
-    return wasPlaying
-      ? controller.playCurrentEntry({ positionSec })
-      : controller.cueCurrentEntry({ positionSec });
+  const restorePlayback = capturePlayback(controller);
+  return (dispatch, getState) => {
+    dispatch(queueRestored({ ...queue, repeat: selectRepeat(getState()) }));
+    return restorePlayback();
+  };
+}
+
+/**
+ * Returns a thunk that puts `entry` back into `previousQueue`. It becomes the
+ * current entry again unless playback has moved on since its removal.
+ */
+function createRemovalUndoThunk(previousQueue, entry, controller) {
+  const restorePlayback = capturePlayback(controller);
+  const wasCurrent = getCurrentEntry(previousQueue) === entry;
+  const replacementId = wasCurrent
+    ? getCurrentEntry(removeEntries(previousQueue, [entry.id]))?.id
+    : null;
+  return async (dispatch, getState) => {
+    if (selectQueue(getState()).id !== previousQueue.id) {
+      return;
+    }
+    const currentId = selectCurrentEntry(getState())?.id;
+    dispatch(entryRestored({ entry, previousQueue }));
+    if (wasCurrent && currentId === replacementId) {
+      dispatch(entrySelected(entry.id));
+      await restorePlayback();
+    }
   };
 }
 
@@ -76,7 +108,9 @@ export const playTracks =
       dispatch(showUndoMessage('Queue replaced', undo));
     }
     if (tracks.length > MAX_QUEUE_LENGTH) {
-      dispatch(showMessage({ text: `${LIMIT_TEXT} The rest were left out.` }));
+      dispatch(
+        showMessage({ text: `${QUEUE_LIMIT_TEXT} The rest were left out.` }),
+      );
     }
     return selectQueue(getState()).id;
   };
@@ -92,10 +126,12 @@ const addTracksWithMessage =
       tracksAdded({ tracks, position, browsedAtMs: getBrowsedAtMs(isSaved) }),
     );
     const subject =
-      tracks.length === 1 ? `“${tracks[0].title}”` : `${tracks.length} tracks`;
+      tracks.length === 1
+        ? `“${tracks[0].title}”`
+        : formatCount(tracks.length, 'track');
     const text =
       tracks.length > freeCapacity
-        ? `${LIMIT_TEXT} Added ${freeCapacity} of ${tracks.length}.`
+        ? `${QUEUE_LIMIT_TEXT} Added ${formatNumber(freeCapacity)} of ${formatNumber(tracks.length)}.`
         : `${subject} ${outcomeText}`;
     dispatch(showMessage({ text }));
   };
@@ -111,7 +147,7 @@ export const addTracksToQueue = request =>
  * Returns false once that queue was replaced or is full.
  */
 export const extendQueue =
-  ({ queueId, tracks, position = 'end', isSaved = false }) =>
+  ({ queueId, tracks, position = 'end' }) =>
   (dispatch, getState) => {
     if (selectQueue(getState()).id !== queueId) {
       return false;
@@ -120,7 +156,7 @@ export const extendQueue =
       tracksAdded({
         tracks,
         position,
-        browsedAtMs: getBrowsedAtMs(isSaved),
+        browsedAtMs: Date.now(),
         shuffleSeed: createShuffleSeed(),
       }),
     );
@@ -149,12 +185,7 @@ export const removeQueueEntry =
       return;
     }
     const entry = queue.entries[index];
-    const unshuffledIndex = queue.unshuffledIds?.indexOf(entryId);
-    const undo = (undoDispatch, getUndoState) => {
-      if (selectQueue(getUndoState()).id === queue.id) {
-        undoDispatch(entryInserted({ entry, index, unshuffledIndex }));
-      }
-    };
+    const undo = createRemovalUndoThunk(queue, entry, playbackController);
     const shouldPlayNext =
       playbackController.isQueuePlaying() &&
       queue.entries.length > 1 &&

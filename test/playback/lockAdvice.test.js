@@ -11,6 +11,7 @@ function getAdvice(
     queue: { entries, currentIndex, repeat },
     deviceName: 'Lounge',
     isPhoneOutput: false,
+    stopsAtTrackEnd: false,
     hasBackgroundSession: false,
     hasDeviceQueue: false,
     deviceQueueUpcomingCount: 0,
@@ -29,6 +30,11 @@ test.each([
     'the device holds the rest',
     [SERVER, SERVER],
     { hasDeviceQueue: true, deviceQueueUpcomingCount: 1 },
+  ],
+  [
+    'the sleep timer stops after this track',
+    [SERVER, 'phone'],
+    { stopsAtTrackEnd: true },
   ],
   ['the last track plays', ['phone', SERVER], { currentIndex: 1 }],
 ])('the phone can be locked when %s', (name, sourceTypes, situation) => {
@@ -50,6 +56,12 @@ test.each([
   ],
 ])('the app must stay open when %s', (name, sourceTypes, situation) => {
   expect(getAdvice(sourceTypes, situation).canLock).toBe(false);
+});
+
+test('a device with a queue of its own needs the app only until it is loaded', () => {
+  expect(getAdvice([SERVER, SERVER], { hasDeviceQueue: true }).text).toBe(
+    'Keep Faceplate open until Lounge has loaded this queue.',
+  );
 });
 
 test('an empty queue has no advice', () => {

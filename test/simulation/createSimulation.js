@@ -38,19 +38,19 @@ function createLibrary(random) {
 }
 
 /** Lets a test hold the app's requests back, as a suspended process does. */
-function addRequestGate(platform) {
+function addRequestBlocking(platform) {
   const { request } = platform.http;
-  let whenOpen = null;
+  let whenUnblocked = null;
   platform.http.request = async options => {
-    await whenOpen;
+    await whenUnblocked;
     return request(options);
   };
-  return function closeGate() {
-    let openGate;
-    whenOpen = new Promise(resolve => {
-      openGate = resolve;
+  return function blockRequests() {
+    let unblockRequests;
+    whenUnblocked = new Promise(resolve => {
+      unblockRequests = resolve;
     });
-    return openGate;
+    return unblockRequests;
   };
 }
 
@@ -68,25 +68,43 @@ export async function createSimulation(renderer, seed) {
   const simulation = {
     ...setup,
     random,
-    closeGate: addRequestGate(setup.app.platform),
+    blockRequests: addRequestBlocking(setup.app.platform),
     /** `{name, startMs, endMs}` of each event, for the checks and their reports. */
     events: [],
     /** Entries that the listener or a device restart cut short. */
     abandonedEntryIds: new Set(),
+    /** What the listener's edits alone leave in the queue. */
+    expectedEntryIds: new Set(),
     stalls: [],
     getQueue: () => simulation.app.select(selectQueue),
     getAudibleTrack: () =>
       renderer.history.findLast(({ endedAtMs }) => endedAtMs === null),
     takeTracks,
-    fillQueue,
-    listen,
-    listenUntilNextEvent,
+    dispatchEdit,
+    playFor,
+    playUntilNextEvent,
   };
 
   /** Returns the next track of the library; one time in eight, twice. */
   function takeTracks() {
     const track = setup.tracks[trackCount++ % LIBRARY_SIZE];
     return random.getInteger(1, 8) === 1 ? [track, track] : [track];
+  }
+
+  /** Dispatches a queue edit and records the entries that it adds or removes. */
+  function dispatchEdit(action) {
+    const getEntryIds = () =>
+      new Set(simulation.getQueue().entries.map(({ id }) => id));
+    const previousIds = getEntryIds();
+    simulation.app.store.dispatch(action);
+    const entryIds = getEntryIds();
+    for (const id of new Set([...previousIds, ...entryIds])) {
+      if (!previousIds.has(id)) {
+        simulation.expectedEntryIds.add(id);
+      } else if (!entryIds.has(id)) {
+        simulation.expectedEntryIds.delete(id);
+      }
+    }
   }
 
   function fillQueue() {
@@ -96,7 +114,7 @@ export async function createSimulation(renderer, seed) {
         { length: MIN_UPCOMING_COUNT },
         takeTracks,
       ).flat();
-      simulation.app.store.dispatch(addTracksToQueue({ tracks }));
+      dispatchEdit(addTracksToQueue({ tracks }));
     }
   }
 
@@ -116,7 +134,7 @@ export async function createSimulation(renderer, seed) {
   }
 
   /** Lets `durationMs` pass, and then time enough for the music to be playing. */
-  async function listen(durationMs) {
+  async function playFor(durationMs) {
     const endMs = Date.now() + durationMs;
     let audibleAtMs = Date.now();
     const isPlaying = () =>
@@ -138,17 +156,17 @@ export async function createSimulation(renderer, seed) {
   }
 
   /** Events thin out during the long track and gather again toward its end. */
-  function listenUntilNextEvent() {
+  function playUntilNextEvent() {
     const durationSec = simulation.getAudibleTrack()?.durationSec ?? 0;
     const remainingMs = Math.round(
       (durationSec - renderer.getState().positionSec) * 1000,
     );
     const maxIntervalMs = Math.max(MAX_EVENT_INTERVAL_MS, remainingMs);
-    return listen(random.getInteger(MIN_EVENT_INTERVAL_MS, maxIntervalMs));
+    return playFor(random.getInteger(MIN_EVENT_INTERVAL_MS, maxIntervalMs));
   }
 
   fillQueue();
   setup.app.store.dispatch(togglePlayPause());
-  await listen(0);
+  await playFor(0);
   return simulation;
 }

@@ -1,5 +1,7 @@
 // An edit that races with a track change may let the old successor sound briefly.
 const MAX_RACE_MS = 2500;
+// After a longer silence, only the listener may start music.
+const MAX_AUTOMATIC_GAP_MS = 60000;
 const CONTEXT_MS = 100000;
 
 const isDuring = ({ startMs, endMs }, timeMs, marginMs) =>
@@ -44,6 +46,35 @@ function findMisplacedTrack(completedTracks, entries, abandonedEntryIds) {
   return null;
 }
 
+/** Lists the entries that the app added to the queue or dropped from it by itself. */
+function listUnrequestedChanges({ getQueue, expectedEntryIds }) {
+  const entryIds = new Set(getQueue().entries.map(({ id }) => id));
+  return [
+    ...[...entryIds]
+      .filter(id => !expectedEntryIds.has(id))
+      .map(id => `added entry ${id}`),
+    ...[...expectedEntryIds]
+      .filter(id => !entryIds.has(id))
+      .map(id => `dropped entry ${id}`),
+  ];
+}
+
+function listUnrequestedStarts({ renderer: { history }, events }) {
+  const requests = events.filter(({ name }) =>
+    /^(prompt|pause|skip)/.test(name),
+  );
+  return history.slice(1).filter(({ startedAtMs }, previousIndex) => {
+    const { endedAtMs } = history[previousIndex];
+    return (
+      startedAtMs - endedAtMs > MAX_AUTOMATIC_GAP_MS &&
+      !requests.some(
+        ({ startMs, endMs = startMs }) =>
+          endMs >= endedAtMs && startMs <= startedAtMs,
+      )
+    );
+  });
+}
+
 function describeContext({ renderer, events }, timeMs) {
   const tracks = renderer.history.map(track => ({
     startMs: track.startedAtMs,
@@ -73,6 +104,11 @@ export function findViolations(simulation) {
   );
   const violations = [
     ...stalls.map(timeMs => ['stalled without a message', timeMs]),
+    ...listUnrequestedChanges(simulation).map(problem => [problem, Date.now()]),
+    ...listUnrequestedStarts(simulation).map(track => [
+      `started ${track.title} unasked`,
+      track.startedAtMs,
+    ]),
     ...listTracks('interrupted')
       .filter(track => !isInterruptionExplained(track, events))
       .map(track => [`cut off ${track.title}`, track.endedAtMs]),

@@ -19,7 +19,7 @@ async function runEvents(simulation) {
     const startMs = Date.now();
     await SIMULATION_EVENTS[name](simulation);
     events.push({ name, startMs, endMs: Date.now() });
-    await simulation.listenUntilNextEvent();
+    await simulation.playUntilNextEvent();
   }
 }
 

@@ -21,7 +21,7 @@ const FAULTY_ACTION_NAMES = [
 
 /** Edits only upcoming entries, so the final queue is the expected play order. */
 function editQueue(simulation) {
-  const { app, random } = simulation;
+  const { random } = simulation;
   const { entries, currentIndex } = simulation.getQueue();
   const pickIndex = () => currentIndex + random.getInteger(1, 3);
   const createAction = random.pick([
@@ -33,7 +33,7 @@ function editQueue(simulation) {
         toIndex: pickIndex(),
       }),
   ]);
-  app.store.dispatch(createAction());
+  simulation.dispatchEdit(createAction());
 }
 
 function abandonCurrentEntry(simulation) {
@@ -67,16 +67,16 @@ export const SIMULATION_EVENTS = {
     await app.run(togglePlayPause());
   },
 
-  async delay({ renderer, random, listen }) {
+  async delay({ renderer, random, playFor }) {
     renderer.setOptions({ responseDelayMs: random.getInteger(50, 400) });
-    await listen(random.getInteger(2000, 20000));
+    await playFor(random.getInteger(2000, 20000));
     renderer.setOptions({ responseDelayMs: 0 });
   },
 
-  async fault({ renderer, random, listen }) {
+  async fault({ renderer, random, playFor }) {
     const actionName = random.pick(FAULTY_ACTION_NAMES);
     renderer.overrideAction(actionName, { faultCode: 501, count: 1 });
-    await listen(random.getInteger(5000, 30000));
+    await playFor(random.getInteger(5000, 30000));
     renderer.overrideAction(actionName, null);
   },
 
@@ -94,12 +94,12 @@ export const SIMULATION_EVENTS = {
     simulation.renderer.setBehavior('normal');
   },
 
-  async suspension({ app, random, closeGate }) {
-    const openGate = closeGate();
+  async suspension({ app, random, blockRequests }) {
+    const unblockRequests = blockRequests();
     app.platform.setAppState('background');
     await advanceSeconds(random.getInteger(1, 90));
     app.platform.setAppState('active');
-    openGate();
+    unblockRequests();
   },
 
   async appRestart(simulation) {

@@ -1,48 +1,47 @@
 import { PHONE_DEVICE_ID } from '../../devices/phoneDevice';
-import { selectSleepTimer } from '../playbackSelectors';
 import { createPlayer } from './createPlayer';
 import { createSleepTimer } from './createSleepTimer';
-import { stopSession } from './loadEntry';
+import { stopSession } from './commands/loadEntry';
 import {
+  createCue,
   getActiveSession,
   getPlayerEntry,
   getQueuePositionSec,
 } from './runtime';
-import { startPlayback } from './startPlayback';
-import { withdrawPreload } from './syncPreload';
+import { startPlayback } from './commands/startPlayback';
+import { withdrawPreload } from './tracks/syncPreload';
 import {
   pausePlayback,
   resumePlayback,
   seekPlayback,
   skipExternalTrack,
-} from './transportCommands';
+} from './commands/transportCommands';
 
 /**
  * The one playback controller. Its commands resolve once they were sent or
  * superseded, and show a failure instead of rejecting.
  */
 export function createPlaybackController(context) {
-  const sleepTimer = createSleepTimer(context, pause);
   let player = null;
+  const getPlayer = () => player;
+  const sleepTimer = createSleepTimer(context, getPlayer, pause);
 
   async function runCommand(command) {
     const commandedPlayer = player;
-    if (commandedPlayer) {
-      await commandedPlayer.tasks.run(
-        signal => command(commandedPlayer, signal),
-        { isCommand: true },
-      );
-      commandedPlayer.poller.pollNow();
-    }
+    await commandedPlayer.tasks.run(
+      signal => command(commandedPlayer, signal),
+      { isCommand: true },
+    );
+    commandedPlayer.poller.pollNow();
   }
 
   /** Abandons earlier commands, whose entry is no longer the current one. */
   function selectPosition(positionSec, isLoading) {
-    const entryId = getPlayerEntry(player)?.id;
+    const cue = createCue(player, positionSec);
     player.tasks.supersede();
     Object.assign(player.runtime, {
-      cue: entryId ? { entryId, positionSec } : null,
-      isLoading: isLoading && entryId !== undefined,
+      cue,
+      isLoading: isLoading && cue !== null,
       hasError: false,
       isSuspended: false,
       failures: null,
@@ -103,14 +102,8 @@ export function createPlaybackController(context) {
     if (player?.deviceId === PHONE_DEVICE_ID && player.runtime.session) {
       context.services.phoneOutput.stop().catch(() => {});
     }
-    const timerDeviceId = selectSleepTimer(context.getState())?.deviceId;
-    if (timerDeviceId && timerDeviceId !== deviceId) {
-      sleepTimer.apply(null);
-    }
     player?.dispose();
-    const entryId = getPlayerEntry(context)?.id;
-    const cue = entryId ? { entryId, positionSec } : null;
-    player = createPlayer(context, deviceId, cue);
+    player = createPlayer(context, deviceId, createCue(context, positionSec));
     player.publish();
     player.poller.refreshNow();
   }
@@ -128,12 +121,11 @@ export function createPlaybackController(context) {
     seek,
     skipExternalTrack: methodName =>
       runCommand(target => skipExternalTrack(target, methodName)),
-    setSleepTimer: request => sleepTimer.set(player, request),
-    restoreSleepTimer: sleepTimer.apply,
+    sleepTimer,
     getPositionSec,
     isQueuePlaying,
     attachDevice,
-    getPlayer: () => player,
+    getPlayer,
     stop,
   };
 }

@@ -1,12 +1,12 @@
 import { syncDeviceQueue } from '../deviceQueue/syncDeviceQueue';
-import { createPoller } from './createPoller';
+import { createPoller } from './polling/createPoller';
 import { createTaskQueue } from './createTaskQueue';
-import { createTrackPreparer } from './createTrackPreparer';
+import { createTrackPreparer } from './tracks/createTrackPreparer';
 import { getDeviceQueue } from './outputs';
 import { createPlayerStorage } from './playerStorage';
 import { publishPlayback } from './publishPlayback';
 import { createRuntime } from './runtime';
-import { syncPreload } from './syncPreload';
+import { syncPreload } from './tracks/syncPreload';
 
 /**
  * Builds the Player for `deviceId`, with the session that was stored for it.
@@ -25,8 +25,7 @@ export function createPlayer({ dispatch, getState, services }, deviceId, cue) {
     dispatch: action => (isDisposed ? undefined : dispatch(action)),
     runtime: createRuntime({ ...storage.read(getState().queue), cue }),
     tasks: createTaskQueue(publish),
-    saveRuntime: options =>
-      isDisposed || storage.write(player.runtime, options),
+    saveRuntime,
     publish,
     requestSync,
     dispose,
@@ -34,10 +33,16 @@ export function createPlayer({ dispatch, getState, services }, deviceId, cue) {
   player.preparer = createTrackPreparer(player);
   player.poller = createPoller(player, requestSync);
 
+  function saveRuntime(options) {
+    if (!isDisposed) {
+      storage.write(player.runtime, options);
+    }
+  }
+
   function publish() {
     if (!isDisposed) {
       publishPlayback(player);
-      player.saveRuntime();
+      saveRuntime();
     }
   }
 
@@ -64,7 +69,7 @@ export function createPlayer({ dispatch, getState, services }, deviceId, cue) {
   }
 
   function dispose() {
-    player.saveRuntime({ isForced: true });
+    saveRuntime({ isForced: true });
     isDisposed = true;
     player.tasks.close();
     player.poller.stop();

@@ -54,6 +54,6 @@ export function getObservedSourceType(player) {
     : 'networkServer';
 }
 
-export function isSilence(error) {
+export function isNoResponseError(error) {
   return error.code === 'timeout' || error.code === 'unreachable';
 }

@@ -2,6 +2,7 @@ import {
   selectDeviceById,
   selectMediaServerById,
 } from '../../devices/deviceSelectors';
+import { formatCount } from '../../lib/formatting';
 import { describeError } from '../../messages/describeError';
 import { showMessage } from '../../messages/messagesSlice';
 
@@ -47,7 +48,10 @@ export function reportFailedTrack(player, track) {
 /** `skips` lists `{entry, status}`; `status` may be unknown. */
 export function reportSkippedEntries(player, skips) {
   if (skips.length > 1) {
-    showText(player, `Skipped ${skips.length} tracks that aren’t available.`);
+    showText(
+      player,
+      `Skipped ${formatCount(skips.length, 'track')} that aren’t available.`,
+    );
   } else if (skips.length === 1) {
     const [{ entry, status }] = skips;
     const reason = status
@@ -77,6 +81,14 @@ export function reportInterruption(player) {
 export function reportMissedAdvance(player) {
   const text = 'The music stopped while Faceplate was out of touch.';
   showText(player, text, 'Play');
+}
+
+export function reportPendingConnection(player) {
+  showText(player, `Still connecting to ${getDeviceName(player)}.`, 'Retry');
+}
+
+export function reportDroppedSleepTimer(player) {
+  showText(player, `No sleep timer is set on ${getDeviceName(player)}.`);
 }
 
 export function reportGaplessFallback(player) {

@@ -10,12 +10,13 @@ import { estimatePositionSec, getDurationSec } from './session';
  * @property {?string} deviceId
  * @property {Runtime} runtime
  * @property {ReturnType<import('./createTaskQueue').createTaskQueue>} tasks
- * @property {ReturnType<import('./createTrackPreparer').createTrackPreparer>} preparer
+ * @property {ReturnType<import('./tracks/createTrackPreparer').createTrackPreparer>} preparer
  * @property {Function} dispatch Does nothing once the player is disposed.
  * @property {Function} getState
  * @property {object} services
- * @property {ReturnType<import('./createPoller').createPoller>} poller
+ * @property {ReturnType<import('./polling/createPoller').createPoller>} poller
  * @property {() => void} publish Copies the runtime to the store and to storage.
+ * @property {(options?: {isForced: boolean}) => void} saveRuntime
  * @property {() => Promise} requestSync Updates the preload or the device queue.
  */
 
@@ -110,17 +111,31 @@ export function getQueuePositionSec(player, nowMs) {
   );
 }
 
+/** Returns the cue for `positionSec` of the current entry; null if there is none. */
+export function createCue(player, positionSec) {
+  const entry = getPlayerEntry(player);
+  return entry && { entryId: entry.id, positionSec };
+}
+
+/** Forgets what the device's own queue holds. */
+export function clearMirror(runtime) {
+  Object.assign(runtime, {
+    mirror: [],
+    pendingInserts: [],
+    deviceRepeat: null,
+  });
+}
+
 /** Ends the session; Play then starts the current entry at `positionSec`. */
 export function cueAt(player, positionSec) {
-  const entryId = getPlayerEntry(player)?.id;
   Object.assign(player.runtime, {
     session: null,
-    cue: entryId ? { entryId, positionSec } : null,
+    cue: createCue(player, positionSec),
     deferredStartUntilMs: null,
   });
 }
 
-/** @returns {import('./classifyObservation').QueuedItems} */
+/** @returns {import('./polling/classifyObservation').QueuedItems} */
 export function listQueuedItems({ session, preload, mirror, replacedItems }) {
   if (session.deviceEntryId === null) {
     return { upcoming: preload ? [preload] : [], others: replacedItems };

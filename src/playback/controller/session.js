@@ -6,6 +6,7 @@
  * @property {string[]} uris Every URI under which the device may report it.
  * @property {?number} deviceEntryId Its ID in the device's own queue, if any.
  * @property {?number} durationSec From the track's metadata.
+ * @property {boolean} [isDeleting] It is to be deleted from that queue.
  */
 
 /**
@@ -88,6 +89,11 @@ export function includesUri(uris, uri) {
     Boolean(uri) &&
     (uris.includes(uri) || uris.map(normalizeUri).includes(normalizeUri(uri)))
   );
+}
+
+/** False once a lookup has given `track` another URI. A phone track has none. */
+export function isItemCurrent(item, track) {
+  return track.uri === null || includesUri(item.uris, track.uri);
 }
 
 export function matchesItem(item, observation) {

@@ -1,3 +1,4 @@
+import { clearMirror } from '../controller/runtime';
 import { createDeviceItem, includesUri } from '../controller/session';
 
 /**
@@ -17,11 +18,7 @@ export async function loadIntoDeviceQueue(player, deviceQueue, entry, track) {
   if (isReusable && heldItem) {
     return heldItem;
   }
-  Object.assign(runtime, {
-    mirror: [],
-    pendingInserts: [],
-    deviceRepeat: null,
-  });
+  clearMirror(runtime);
   await deviceQueue.deleteAll();
   const result = await deviceQueue.insertTrack({ afterId: 0, track });
   const item = createDeviceItem(entry.id, track, result);

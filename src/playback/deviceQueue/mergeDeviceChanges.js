@@ -1,7 +1,7 @@
 import { createTrack } from '../../lib/mediaObjects';
 import { raceWithSignal } from '../controller/createTaskQueue';
 import { getDeviceQueue } from '../controller/outputs';
-import { getQueue } from '../controller/runtime';
+import { clearMirror, getQueue } from '../controller/runtime';
 import { createDeviceItem, includesUri } from '../controller/session';
 import { findEntry, findEntryIndex } from '../queue/queueModel';
 import { entriesRemoved, entryInserted } from '../queue/queueSlice';
@@ -40,7 +40,7 @@ function getInsertionIndex(queue, previousItem, firstItem) {
 function applyChanges(player, deviceEntryIds, newEntries) {
   const { runtime, dispatch } = player;
   const presentIds = new Set(deviceEntryIds);
-  const survivors = runtime.mirror.filter(item =>
+  const remainingItems = runtime.mirror.filter(item =>
     presentIds.has(item.deviceEntryId),
   );
   const deletedEntries = runtime.mirror
@@ -50,7 +50,9 @@ function applyChanges(player, deviceEntryIds, newEntries) {
   dispatch(entriesRemoved(deletedEntries.map(({ entry }) => entry.id)));
 
   const pendingInserts = [...runtime.pendingInserts];
-  const itemsById = new Map(survivors.map(item => [item.deviceEntryId, item]));
+  const itemsById = new Map(
+    remainingItems.map(item => [item.deviceEntryId, item]),
+  );
   const newEntriesById = new Map(newEntries.map(entry => [entry.id, entry]));
   const mirror = [];
 
@@ -68,7 +70,7 @@ function applyChanges(player, deviceEntryIds, newEntries) {
       takeFirst(deletedEntries, ({ item }) => includesUri(item.uris, uri))
         ?.entry ?? createForeignEntry(queue, deviceEntry);
     const previousItem = mirror[mirror.length - 1];
-    const index = getInsertionIndex(queue, previousItem, survivors[0]);
+    const index = getInsertionIndex(queue, previousItem, remainingItems[0]);
     dispatch(entryInserted({ entry, index }));
     return createDeviceItem(entry.id, entry.track, deviceEntry);
   }
@@ -98,19 +100,15 @@ export async function mergeDeviceChanges(player, observation, signal) {
   const { deviceEntryIds, status } = observation;
   const deviceQueue = getDeviceQueue(player);
   const presentIds = new Set(deviceEntryIds);
-  const survivor = runtime.mirror.find(item =>
+  const remainingItem = runtime.mirror.find(item =>
     presentIds.has(item.deviceEntryId),
   );
-  const isOurs =
-    survivor !== undefined &&
+  const isOwn =
+    remainingItem !== undefined &&
     (runtime.isMirrorVerified ||
-      (await raceWithSignal(isSameItem(deviceQueue, survivor), signal)));
-  if (!isOurs && runtime.mirror.length > 0) {
-    Object.assign(runtime, {
-      mirror: [],
-      pendingInserts: [],
-      deviceRepeat: null,
-    });
+      (await raceWithSignal(isSameItem(deviceQueue, remainingItem), signal)));
+  if (!isOwn && runtime.mirror.length > 0) {
+    clearMirror(runtime);
     // The session can no longer be identified by its ID.
     runtime.session &&= { ...runtime.session, deviceEntryId: null };
   }
@@ -122,7 +120,7 @@ export async function mergeDeviceChanges(player, observation, signal) {
   const knownIds = new Set(runtime.mirror.map(item => item.deviceEntryId));
   const newIds = deviceEntryIds.filter(id => !knownIds.has(id));
   const hasChanged = newIds.length > 0 || knownIds.size !== presentIds.size;
-  if (hasChanged && (isOurs || isImport)) {
+  if (hasChanged && (isOwn || isImport)) {
     const newEntries =
       newIds.length > 0
         ? await raceWithSignal(deviceQueue.readEntries(newIds), signal)

@@ -1,10 +1,15 @@
 import { getDeviceQueue, isNetworkSource } from '../controller/outputs';
-import { getActiveSession, getQueue } from '../controller/runtime';
-import { createDeviceItem, includesUri } from '../controller/session';
+import {
+  getActiveSession,
+  getPlayerEntry,
+  getQueue,
+} from '../controller/runtime';
+import { createDeviceItem, isItemCurrent } from '../controller/session';
 import {
   prepareUpcomingEntry,
   stopsAtTrackEnd,
-} from '../controller/upcomingEntry';
+} from '../controller/tracks/upcomingEntry';
+import { discardOutdatedItems } from './discardOutdatedItems';
 import { listOperations, selectDeviceEntries } from './planDeviceQueue';
 
 // Commands and polls run between two batches.
@@ -43,18 +48,20 @@ function planOperations(player, maxCount, tracksByEntryId) {
     isPlayableByDevice: entry => isNetworkSource(entry.track.sourceType),
     isUnavailable: player.preparer.isUnavailable,
   });
-  const isItemCurrent = (item, entry) => {
-    const { uri } = tracksByEntryId.get(entry.id) ?? entry.track;
-    return !item.isDeleting && (uri === null || includesUri(item.uris, uri));
-  };
+  const canKeepItem = (item, entry) =>
+    !item.isDeleting &&
+    isItemCurrent(item, tracksByEntryId.get(entry.id) ?? entry.track);
   return {
     operations: listOperations({
       mirror,
       entries,
       playingIndex,
-      isItemCurrent,
+      isItemCurrent: canKeepItem,
     }),
-    isRepeating,
+    // The playing item cannot be replaced, so an outdated one must not come round again.
+    isRepeating:
+      isRepeating &&
+      isItemCurrent(mirror[playingIndex], getPlayerEntry(player).track),
     deviceSuccessor: mirror[playingIndex + 1],
   };
 }
@@ -181,6 +188,7 @@ export async function syncDeviceQueue(player) {
   if (upcoming) {
     tracksByEntryId.set(upcoming.entry.id, upcoming.track);
   }
+  await player.tasks.run(() => discardOutdatedItems(player));
   const plan = () => planOperations(player, maxCount, tracksByEntryId);
   const operations = plan().operations.slice(0, BATCH_SIZE);
   // The next track goes out at once, without waiting for further lookups.

@@ -172,6 +172,28 @@ export function insertEntry(queue, { entry, index, unshuffledIndex = null }) {
   };
 }
 
+const listOriginalIds = queue => queue.unshuffledIds ?? listIds(queue.entries);
+
+/** Returns the index in `ids` of what followed `entryId` in `previousIds`, or the end. */
+function findFollowerIndex(ids, previousIds, entryId) {
+  const index = ids.indexOf(previousIds[previousIds.indexOf(entryId) + 1]);
+  return index === -1 ? ids.length : index;
+}
+
+/**
+ * Puts `entry` back before the entry that followed it in `previousQueue`, which
+ * is right after insertions, moves and a change of shuffle too.
+ */
+export function restoreEntry(queue, { entry, previousQueue }) {
+  const findIndex = getIds =>
+    findFollowerIndex(getIds(queue), getIds(previousQueue), entry.id);
+  const unshuffledIndex = findIndex(listOriginalIds);
+  const index = queue.unshuffledIds
+    ? findIndex(({ entries }) => listIds(entries))
+    : unshuffledIndex;
+  return insertEntry(queue, { entry, index, unshuffledIndex });
+}
+
 /**
  * Removes `entryIds`. A removed current entry passes the cursor to the entry
  * that followed it, or to the first entry when none did.
@@ -222,7 +244,7 @@ export function shuffleEntries(queue, shuffleSeed) {
   );
   return {
     ...replaceEntries(queue, entries),
-    unshuffledIds: queue.unshuffledIds ?? listIds(queue.entries),
+    unshuffledIds: listOriginalIds(queue),
   };
 }
 

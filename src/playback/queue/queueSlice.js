@@ -14,6 +14,7 @@ import {
   moveEntry,
   removeEntries,
   replaceTracks,
+  restoreEntry,
   restoreSnapshot,
   setCurrentIndex,
   shuffleEntries,
@@ -27,6 +28,7 @@ export const queueRestored = createAction('queue/restored');
 export const queueCleared = createAction('queue/cleared');
 export const tracksAdded = createAction('queue/tracksAdded');
 export const entryInserted = createAction('queue/entryInserted');
+export const entryRestored = createAction('queue/entryRestored');
 export const entriesRemoved = createAction('queue/entriesRemoved');
 export const entryMoved = createAction('queue/entryMoved');
 export const entrySelected = createAction('queue/entrySelected');
@@ -40,6 +42,7 @@ const HANDLERS = {
   [queueCleared.type]: clearEntries,
   [tracksAdded.type]: addTracks,
   [entryInserted.type]: insertEntry,
+  [entryRestored.type]: restoreEntry,
   [entriesRemoved.type]: removeEntries,
   [entryMoved.type]: moveEntry,
   [entrySelected.type]: (queue, entryId) =>

@@ -5,12 +5,18 @@ import { BottomSheet } from '../../components/sheets/BottomSheet';
 import { SheetRow } from '../../components/sheets/SheetRow';
 import { selectActiveDevice } from '../../devices/deviceSelectors';
 import { PHONE_DEVICE_ID } from '../../devices/phoneDevice';
-import { selectCurrentEntry } from '../../playback/playbackSelectors';
+import {
+  selectCurrentEntry,
+  selectMoveRestriction,
+} from '../../playback/playbackSelectors';
 
 /** Asks whether the playing queue follows the user to `device`, if not null. */
 export function MoveQueueSheet({ device, onMove, onSwitch, onClose }) {
   const title = useSelector(state => selectCurrentEntry(state)?.track.title);
   const activeDevice = useSelector(selectActiveDevice);
+  const restriction = useSelector(state =>
+    selectMoveRestriction(state, device?.id),
+  );
   const outcome =
     activeDevice?.id === PHONE_DEVICE_ID
       ? 'This phone stops.'
@@ -24,7 +30,8 @@ export function MoveQueueSheet({ device, onMove, onSwitch, onClose }) {
       <SheetRow
         icon={ArrowRightLeft}
         label="Move the music here"
-        description={`“${title}” continues from the same spot.`}
+        description={restriction ?? `“${title}” continues from the same spot.`}
+        isDisabled={restriction !== null}
         onPress={onMove}
       />
       <SheetRow

@@ -12,6 +12,7 @@ import {
   browseAlbum,
   installFakeTimers,
   listAudibleTracks,
+  renumberTracks,
   setUpPlayback,
 } from '../support/playbackSetup';
 
@@ -152,8 +153,7 @@ test('plays the right recordings after the server rebuilds its database', async 
   });
   await app.play(tracks);
 
-  server.addTracks(createAlbumTracks(['X', 'Y'], { album: 'Another' }));
-  server.rebuildDatabase();
+  renumberTracks(server);
   await advanceSeconds(620);
 
   expect(listAudibleTracks(renderer)).toEqual(['A', 'B', 'C']);
@@ -164,11 +164,33 @@ test('replaces a preload that a rebuild outdated late in the track', async () =>
   await app.play(tracks.slice(0, 2));
   await advanceSeconds(40);
 
-  server.addTracks(createAlbumTracks(['X', 'Y'], { album: 'Another' }));
-  server.rebuildDatabase();
+  renumberTracks(server);
   await advanceSeconds(20);
 
   expect(renderer.getState().uri).toBe(server.getTrack('B').uri);
+});
+
+test('cuts off an outdated preload that could not be replaced', async () => {
+  const { app, renderer, server, tracks } = await setUpPlayback();
+  await app.play(tracks.slice(0, 2));
+  renderer.overrideAction('SetNextAVTransportURI', { faultCode: 501 });
+
+  renumberTracks(server);
+  await advanceSeconds(62);
+
+  expect(renderer.getState().title).toBe('B');
+});
+
+test('starts no music when a lookup ends long after the tap', async () => {
+  const { app, renderer, server, tracks } = await setUpPlayback();
+  server.overrideAction('Browse', { delayMs: 3000 });
+  await app.play(tracks, { isSaved: true });
+
+  // A suspended app runs no timer while the clock moves on.
+  jest.setSystemTime(Date.now() + 3600000);
+  await advanceSeconds(20);
+
+  expect(renderer.getPlayedTitles()).toEqual([]);
 });
 
 test('looks up only the current and the next track of a saved list', async () => {

@@ -89,7 +89,7 @@ test('a position update writes nothing', async () => {
 
 test.each([
   ['queue.order', '{"version":1,"value":{"entryIds":7}}'],
-  ['queue.tracks.0', '{"version":1,"value":{"2":null}}'],
+  ['queue.tracks.0', '{"version":2,"value":[null]}'],
   ['queue.cursor', '{"version":1,"val'],
   ['player.<udn>', '{"version":1,"value":{"session":{}}}'],
 ])('the app launches and plays with a corrupt %s', async (key, text) => {
@@ -102,4 +102,17 @@ test.each([
   await restartedApp.play([tracks[3]]);
 
   expect(renderer.getState().title).toBe('D');
+});
+
+test('Play before the device has answered says so', async () => {
+  const { app, renderer, tracks } = await setUpPlayback();
+  await app.play(tracks);
+  renderer.setBehavior('hang');
+  const restartedApp = await restartApp(app);
+
+  await restartedApp.run(togglePlayPause());
+
+  expect(restartedApp.getMessageTexts()).toEqual([
+    'Still connecting to Lounge.',
+  ]);
 });

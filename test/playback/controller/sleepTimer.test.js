@@ -1,15 +1,22 @@
+import { activateDevice } from '../../../src/devices/deviceThunks';
+import { PHONE_DEVICE_ID } from '../../../src/devices/phoneDevice';
 import {
   selectSleepTimer,
   selectSleepTimerOptions,
 } from '../../../src/playback/playbackSelectors';
-import { setSleepTimer } from '../../../src/playback/playbackThunks';
+import {
+  moveQueueToDevice,
+  setSleepTimer,
+} from '../../../src/playback/playbackThunks';
 import { createFakeOpenHomeRenderer } from '../../fakes/fakeOpenHomeRenderer';
 import { createFakeRenderer } from '../../fakes/fakeRenderer';
 import { createFakeYamahaDevice } from '../../fakes/fakeYamahaDevice';
 import {
+  addRenderer,
   advanceSeconds,
   installFakeTimers,
   listAudibleTracks,
+  restartApp,
   setUpPlayback,
 } from '../support/playbackSetup';
 
@@ -74,16 +81,119 @@ test('a cancelled timer lets the queue play on', async () => {
   expect(listAudibleTracks(renderer)).toEqual(['A', 'B', 'C', 'D']);
 });
 
-test('sets and cancels the device’s own timer', async () => {
-  const { app, renderer } = await setUpPlayback({
-    renderer: createFakeYamahaDevice(),
+describe('the app’s own timer', () => {
+  async function setUpRunningTimer(minutes, rendererOptions) {
+    const setup = await setUpPlayback({
+      rendererOptions,
+      platformOptions: { os: 'android' },
+    });
+    await setup.app.play(setup.tracks);
+    await setup.app.run(setSleepTimer({ minutes }));
+    return setup;
+  }
+
+  test('survives a restart of the app', async () => {
+    const { app, renderer } = await setUpRunningTimer(2);
+
+    await restartApp(app, 10);
+    await advanceSeconds(200);
+
+    expect(listAudibleTracks(renderer)).toEqual(['A', 'B', 'C*']);
   });
 
-  await app.run(setSleepTimer({ minutes: 30 }));
-  expect(renderer.state.sleepMinutes).toBe(30);
-  await app.run(setSleepTimer(null));
+  test.each([
+    ['with', true],
+    ['without', false],
+  ])(
+    'stops the music after an outage across a track change, %s gapless',
+    async (name, supportsNextUri) => {
+      const { renderer } = await setUpRunningTimer(0.8, { supportsNextUri });
+      await advanceSeconds(47);
 
-  expect(renderer.state.sleepMinutes).toBe(0);
+      renderer.setBehavior('offline');
+      await advanceSeconds(14);
+      renderer.setBehavior('normal');
+      await advanceSeconds(20);
+
+      expect(renderer.getState().transportState).not.toBe('PLAYING');
+    },
+  );
+
+  test('pauses nothing later if it ran out while the app was suspended', async () => {
+    const { app, renderer, tracks } = await setUpRunningTimer(1);
+    app.platform.setAppState('background');
+    jest.setSystemTime(Date.now() + 8 * 3600000);
+    app.platform.setAppState('active');
+
+    await app.play(tracks);
+    await advanceSeconds(70);
+
+    expect(renderer.getState().transportState).toBe('PLAYING');
+  });
+
+  test('follows the queue to another device', async () => {
+    const setup = await setUpRunningTimer(1);
+    const kitchen = await addRenderer(setup);
+
+    await setup.app.run(moveQueueToDevice(kitchen.udn));
+    await advanceSeconds(70);
+
+    expect(kitchen.getState().transportState).toBe('PAUSED_PLAYBACK');
+  });
+
+  test('is not shown on a device that a locked iPhone cannot stop', async () => {
+    const { app, renderer, tracks } = await setUpPlayback();
+    await app.run(activateDevice(PHONE_DEVICE_ID));
+    await app.play(tracks);
+    await app.run(setSleepTimer({ minutes: 30 }));
+
+    await app.run(moveQueueToDevice(renderer.udn));
+
+    expect(app.select(selectSleepTimer)).toBeNull();
+  });
+});
+
+describe('a device’s own timer', () => {
+  async function setUpRunningTimer() {
+    const setup = await setUpPlayback({ renderer: createFakeYamahaDevice() });
+    await setup.app.run(setSleepTimer({ minutes: 30 }));
+    return setup;
+  }
+
+  test('is set on the device', async () => {
+    const { renderer } = await setUpRunningTimer();
+
+    expect(renderer.state.sleepMinutes).toBe(30);
+  });
+
+  test('is cancelled on the device', async () => {
+    const { app, renderer } = await setUpRunningTimer();
+
+    await app.run(setSleepTimer(null));
+
+    expect(renderer.state.sleepMinutes).toBe(0);
+  });
+
+  test('stays shown when the device is unreachable for the cancellation', async () => {
+    const { app, renderer } = await setUpRunningTimer();
+    renderer.setBehavior('offline');
+    await advanceSeconds(40);
+
+    await app.run(setSleepTimer(null));
+
+    expect(app.select(selectSleepTimer)).not.toBeNull();
+  });
+
+  test('is reported as missing after a move to another device', async () => {
+    const setup = await setUpRunningTimer();
+    const kitchen = await addRenderer(setup);
+
+    await setup.app.run(moveQueueToDevice(kitchen.udn));
+
+    expect(setup.app.getMessageTexts()).toEqual([
+      'No sleep timer is set on Kitchen.',
+    ]);
+  });
 });
 
 test.each([

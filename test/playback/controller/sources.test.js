@@ -2,10 +2,14 @@ import {
   selectIsQueueSuspended,
   selectNowPlayingTrack,
 } from '../../../src/playback/playbackSelectors';
-import { skipToNext } from '../../../src/playback/playbackThunks';
+import {
+  moveQueueToDevice,
+  skipToNext,
+} from '../../../src/playback/playbackThunks';
 import { createFakeYamahaDevice } from '../../fakes/fakeYamahaDevice';
 import { createAlbumTracks } from '../../fakes/mediaServer/tracks';
 import {
+  addRenderer,
   advanceSeconds,
   installFakeTimers,
   listAudibleTracks,
@@ -133,6 +137,31 @@ test('skips a disc track of another device', async () => {
   await app.play([{ ...cdTracks[0], serverId: 'uuid:other' }, tracks[0]]);
 
   expect(renderer.getPlayedTitles()).toEqual(['A']);
+});
+
+test('a disc plays on when the user tries to move it', async () => {
+  const setup = await setUpCdAmplifier();
+  const { app, renderer, cdTracks } = setup;
+  const kitchen = await addRenderer(setup);
+  await app.play(cdTracks);
+
+  await app.run(moveQueueToDevice(kitchen.udn));
+  await advanceSeconds(60);
+
+  expect(listAudibleTracks(renderer)).toEqual(['C1', 'C2*']);
+  expect(app.getMessageTexts()).toEqual(['“Track 1” plays only on Studio.']);
+});
+
+test('a moved queue skips the disc tracks that it left behind', async () => {
+  const setup = await setUpCdAmplifier();
+  const { app, tracks, cdTracks } = setup;
+  const kitchen = await addRenderer(setup);
+  await app.play([tracks[0], cdTracks[0], tracks[1]]);
+
+  await app.run(moveQueueToDevice(kitchen.udn));
+  await advanceSeconds(130);
+
+  expect(listAudibleTracks(kitchen)).toEqual(['A', 'B']);
 });
 
 test('Play wakes the device and selects its network input', async () => {

@@ -12,11 +12,11 @@ import {
   toggleShuffle,
 } from '../../../src/playback/queueThunks';
 import { createFakeOpenHomeRenderer } from '../../fakes/fakeOpenHomeRenderer';
-import { createAlbumTracks } from '../../fakes/mediaServer/tracks';
 import {
   advanceSeconds,
   installFakeTimers,
   listAudibleTracks,
+  renumberTracks,
   restartApp,
   setUpPlayback,
 } from '../support/playbackSetup';
@@ -150,14 +150,35 @@ test('clearing the queue empties the device', async () => {
 
 test('saved tracks are resolved before they are inserted', async () => {
   const { app, renderer, server, tracks } = await setUpDeviceQueue();
-  server.addTracks(createAlbumTracks(['X', 'Y'], { album: 'Another' }));
-  server.rebuildDatabase();
+  renumberTracks(server);
 
   await app.play(tracks, { isSaved: true });
   await app.store.stop();
   await advanceSeconds(400);
 
   expect(listAudibleTracks(renderer)).toEqual(TITLES);
+});
+
+test('a rebuild of the server replaces every entry on the device', async () => {
+  const { app, renderer, server } = await setUpPlayingQueue();
+
+  renumberTracks(server);
+  await advanceSeconds(55);
+  await app.store.stop();
+  await advanceSeconds(400);
+
+  expect(listAudibleTracks(renderer)).toEqual(TITLES);
+});
+
+test('repeat one keeps its recording after a rebuild of the server', async () => {
+  const { app, renderer, server } = await setUpPlayingQueue();
+  await app.run(cycleRepeat());
+  await app.run(cycleRepeat());
+
+  renumberTracks(server);
+  await advanceSeconds(150);
+
+  expect(renderer.getPlayedTitles()).toEqual(['A', 'A', 'A']);
 });
 
 test('a track that was not found is inserted once the server has it again', async () => {

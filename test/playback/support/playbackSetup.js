@@ -128,6 +128,22 @@ export async function setUpPlayback({
   return { app, network, renderer, server, tracks };
 }
 
+/** Adds another renderer to the network and to the app's devices. */
+export async function addRenderer(
+  { app, network },
+  options = { name: 'Kitchen' },
+) {
+  const renderer = network.addDevice(createFakeRenderer(options));
+  await app.run(addDeviceByUrl(renderer.descriptionUrl));
+  return renderer;
+}
+
+/** Rebuilds the database so that the old URIs of `server` serve other tracks. */
+export function renumberTracks(server) {
+  server.addTracks(createAlbumTracks(['X', 'Y'], { album: 'Another' }));
+  server.rebuildDatabase();
+}
+
 /** Closes `app`, waits `closedSec`, and launches it again on the same storage. */
 export async function restartApp(app, closedSec = 0) {
   await settle(app.store.stop());

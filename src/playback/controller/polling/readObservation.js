@@ -1,6 +1,6 @@
-import { getDeviceQueue, requireOutput } from './outputs';
-import { getOvershootSec, matchesItem } from './session';
-import { MAX_OBSERVATION_GAP_MS } from './timeouts';
+import { getDeviceQueue, requireOutput } from '../outputs';
+import { getOvershootSec, matchesItem } from '../session';
+import { MAX_OBSERVATION_GAP_MS } from '../timeouts';
 
 const MAX_ROUND_TRIP_MS = 1000;
 const NEXT_URI_CHECK_LEAD_SEC = 12;
@@ -28,7 +28,7 @@ function needsNextUri({ session, preload, isNextUriEmpty }, observation) {
  * Reads the output of `sourceType`. With a device queue, the result also has
  * `deviceEntryIds`.
  *
- * @returns {Promise<import('./session').Observation>}
+ * @returns {Promise<import('../session').Observation>}
  */
 export async function readObservation(
   player,

@@ -1,9 +1,14 @@
-import { sleep } from '../../lib/async';
-import { loadIntoDeviceQueue } from '../deviceQueue/loadIntoDeviceQueue';
-import { raceWithSignal } from './createTaskQueue';
-import { getDeviceQueue, getOutput, isSilence, requireOutput } from './outputs';
-import { createDeviceItem, createSession } from './session';
-import { sendPreload } from './syncPreload';
+import { sleep } from '../../../lib/async';
+import { loadIntoDeviceQueue } from '../../deviceQueue/loadIntoDeviceQueue';
+import { raceWithSignal } from '../createTaskQueue';
+import {
+  getDeviceQueue,
+  getOutput,
+  isNoResponseError,
+  requireOutput,
+} from '../outputs';
+import { createDeviceItem, createSession } from '../session';
+import { sendPreload } from '../tracks/syncPreload';
 
 // A Stop straight after Play can hang a renderer.
 const MIN_PLAY_TO_STOP_MS = 250;
@@ -35,7 +40,7 @@ async function releasePreviousTrack(player, output) {
     // A stale next URI makes some devices skip a track. A refusal is harmless:
     // the next URI is set again once playback has started.
     await sendPreload(player, null).catch(error => {
-      if (isSilence(error)) {
+      if (isNoResponseError(error)) {
         throw error;
       }
     });
@@ -51,7 +56,7 @@ async function sendPlay(startOutput) {
     await startOutput();
     return true;
   } catch (error) {
-    if (isSilence(error)) {
+    if (isNoResponseError(error)) {
       return false;
     }
     throw error;

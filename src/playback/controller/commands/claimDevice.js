@@ -1,12 +1,12 @@
-import { selectCanContinuePlayback } from '../../devices/deviceSelectors';
-import { wakeOnInput } from '../../devices/deviceThunks';
-import { prepareForPlayback } from '../../devices/prepareForPlayback';
-import { getInputType } from '../../devices/sources';
-import { readStatusFields } from '../../devices/statusThunks';
-import { getControls } from './outputs';
+import { selectCanContinuePlayback } from '../../../devices/deviceSelectors';
+import { wakeOnInput } from '../../../devices/deviceThunks';
+import { prepareForPlayback } from '../../../devices/prepareForPlayback';
+import { getInputType } from '../../../devices/sources';
+import { readStatusFields } from '../../../devices/statusThunks';
+import { getControls } from '../outputs';
 
 /** Reads whether the device is still on, and on the input of `sourceType`. */
-export async function isDeviceStillOurs(player, sourceType) {
+export async function canContinueOnDevice(player, sourceType) {
   if (getControls(player)) {
     await player.dispatch(
       readStatusFields(player.deviceId, ['power', 'activeInputId']),
@@ -24,7 +24,7 @@ export async function claimDevice(player, sourceType, isAutomatic) {
   const { runtime, dispatch, deviceId } = player;
   const previousSourceType = runtime.inputSourceType ?? sourceType;
   const isAllowed = isAutomatic
-    ? await isDeviceStillOurs(player, previousSourceType)
+    ? await canContinueOnDevice(player, previousSourceType)
     : await dispatch(prepareForPlayback({ sourceType }));
   if (!isAllowed) {
     return false;

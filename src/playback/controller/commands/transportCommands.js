@@ -1,14 +1,21 @@
-import { claimDevice } from './claimDevice';
-import { raceWithSignal } from './createTaskQueue';
-import { getObservedSourceType, requireOutput } from './outputs';
-import { reportDeviceError } from './playbackMessages';
+import { raceWithSignal } from '../createTaskQueue';
+import {
+  getObservedSourceType,
+  isNoResponseError,
+  requireOutput,
+} from '../outputs';
+import {
+  reportDeviceError,
+  reportPendingConnection,
+} from '../playbackMessages';
 import {
   cueAt,
   getActiveSession,
   getPlayerEntry,
   getQueuePositionSec,
-} from './runtime';
-import { applyCommand, getDurationSec } from './session';
+} from '../runtime';
+import { applyCommand, getDurationSec } from '../session';
+import { claimDevice } from './claimDevice';
 import { startPlayback } from './startPlayback';
 
 // A seek to the very end makes some devices stop with an error.
@@ -41,6 +48,23 @@ async function sendExternalCommand(player, request, changes) {
   if (await sendCommand(player, request)) {
     const { runtime } = player;
     runtime.external = { ...runtime.external, ...changes, atMs: Date.now() };
+  }
+}
+
+/** A Pause without a response stays pending until the device answers a poll. */
+async function sendPause(player) {
+  const { runtime } = player;
+  try {
+    await getObservedOutput(player).pause();
+    runtime.session = applyCommand(runtime.session, Date.now(), {
+      status: 'paused',
+    });
+  } catch (error) {
+    runtime.session = {
+      ...runtime.session,
+      isPausePending: isNoResponseError(error),
+    };
+    reportDeviceError(player, error);
   }
 }
 
@@ -85,9 +109,7 @@ export async function sendPendingCommands(player) {
     });
   }
   if (isPausePending && status === 'playing') {
-    await sendSessionCommand(player, output => output.pause(), {
-      status: 'paused',
-    });
+    await sendPause(player);
   }
 }
 
@@ -117,6 +139,9 @@ export async function resumePlayback(player, signal) {
     player.preparer.forgetOfflineServers();
     const positionSec = getQueuePositionSec(player, Date.now());
     await startPlayback(player, { positionSec }, signal);
+  } else if (session.isRestored) {
+    // What the device plays by now is unknown, so Play could repeat a track.
+    reportPendingConnection(player);
   } else if (session.status !== 'paused') {
     runtime.session = { ...session, isPausePending: false };
   } else if (

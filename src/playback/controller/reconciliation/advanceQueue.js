@@ -1,18 +1,21 @@
-import { devicePreferencesChanged } from '../../devices/deviceActions';
-import { PHONE_DEVICE_ID } from '../../devices/phoneDevice';
-import { queueEnded, trackStarted } from '../playbackActions';
-import { playbackUpdated } from '../playbackSlice';
-import { getSuccessorEntry } from '../queue/playOrder';
-import { findEntry } from '../queue/queueModel';
-import { entrySelected } from '../queue/queueSlice';
+import { devicePreferencesChanged } from '../../../devices/deviceActions';
+import { PHONE_DEVICE_ID } from '../../../devices/phoneDevice';
+import { queueEnded, trackStarted } from '../../playbackActions';
+import { playbackUpdated } from '../../playbackSlice';
+import { getSuccessorEntry } from '../../queue/playOrder';
+import { findEntry } from '../../queue/queueModel';
+import { entrySelected } from '../../queue/queueSlice';
+import { stopSession } from '../commands/loadEntry';
+import { startPlayback } from '../commands/startPlayback';
+import {
+  reportGaplessFallback,
+  reportMissedAdvance,
+} from '../playbackMessages';
+import { getPlayerEntry, getQueue } from '../runtime';
+import { getDurationSec, getOvershootSec, matchesItem } from '../session';
+import { MAX_OVERDUE_SEC, isObservedLate } from '../timeouts';
+import { stopsAtTrackEnd } from '../tracks/upcomingEntry';
 import { listPassedItems, postponeUnplayedEntries } from './followDevice';
-import { stopSession } from './loadEntry';
-import { reportGaplessFallback, reportMissedAdvance } from './playbackMessages';
-import { getPlayerEntry, getQueue } from './runtime';
-import { getDurationSec, getOvershootSec, matchesItem } from './session';
-import { startPlayback } from './startPlayback';
-import { MAX_OVERDUE_SEC, isObservedLate } from './timeouts';
-import { stopsAtTrackEnd } from './upcomingEntry';
 
 const MIN_PRELOAD_LEAD_MS = 2000;
 // A device may announce the next track while the current one still sounds.
@@ -49,7 +52,7 @@ async function waitAtEntry(player, entry, needsStop) {
 }
 
 /** Says whether starting the next track now would surprise the listener. */
-function wouldSurprise(session, verdict, { status, atMs }) {
+function shouldWaitForUser(session, verdict, { status, atMs }) {
   if (verdict.isOutdated) {
     return status === 'paused';
   }
@@ -69,14 +72,14 @@ export async function finishTrack(player, verdict, observation, signal) {
     runtime.preload = null;
   }
   runtime.retriedEntryId = null;
-  const isLate = wouldSurprise(session, verdict, observation);
+  const isLate = shouldWaitForUser(session, verdict, observation);
   // After an absence, another track may be the listener's own choice.
-  const playsOn =
+  const keepsPlaying =
     isStillPlaying &&
     isLate &&
     !verdict.isOutdated &&
     !matchesItem(session, observation);
-  const needsStop = isStillPlaying && !playsOn;
+  const needsStop = isStillPlaying && !keepsPlaying;
   const queue = getQueue(player);
   const successor = getSuccessorEntry(queue);
   if (stopsAtTrackEnd(player)) {
@@ -85,9 +88,11 @@ export async function finishTrack(player, verdict, observation, signal) {
   } else if (successor === null) {
     await waitAtEntry(player, queue.entries[0], needsStop);
     dispatch(queueEnded());
+  } else if (session.isPausePending) {
+    await waitAtEntry(player, successor, isStillPlaying);
   } else if (isLate) {
     await waitAtEntry(player, successor, needsStop);
-    if (!playsOn) {
+    if (!keepsPlaying) {
       reportMissedAdvance(player);
     }
   } else {

@@ -1,31 +1,38 @@
-import { selectCanContinuePlayback } from '../../devices/deviceSelectors';
-import { mergeDeviceChanges } from '../deviceQueue/mergeDeviceChanges';
-import { entrySelected } from '../queue/queueSlice';
+import { selectCanContinuePlayback } from '../../../devices/deviceSelectors';
+import { mergeDeviceChanges } from '../../deviceQueue/mergeDeviceChanges';
+import { entrySelected } from '../../queue/queueSlice';
+import { canContinueOnDevice } from '../commands/claimDevice';
+import { handleTrackFailure } from '../commands/startPlayback';
 import {
-  confirmTrack,
-  finishTrack,
-  replaceOutdatedTrack,
-} from './advanceQueue';
-import { isDeviceStillOurs } from './claimDevice';
-import { classifyObservation } from './classifyObservation';
-import { raceWithSignal } from './createTaskQueue';
-import { followAdvance, followSelfAdvance } from './followDevice';
-import { reportFailedTrack, reportInterruption } from './playbackMessages';
-import {
-  handleIdleObservation,
-  showExternalPlayback,
-} from './handleIdleObservation';
-import { probeTrack } from './probeTrack';
+  sendPendingCommands,
+  verifyEarlySeek,
+} from '../commands/transportCommands';
+import { raceWithSignal } from '../createTaskQueue';
+import { reportFailedTrack, reportInterruption } from '../playbackMessages';
+import { classifyObservation } from '../polling/classifyObservation';
 import {
   cueAt,
   getPlayerEntry,
   getQueuePositionSec,
   listQueuedItems,
-} from './runtime';
-import { applyObservation, hasPlausibleDuration, includesUri } from './session';
-import { handleTrackFailure } from './startPlayback';
-import { isObservedLate } from './timeouts';
-import { sendPendingCommands, verifyEarlySeek } from './transportCommands';
+} from '../runtime';
+import {
+  applyObservation,
+  hasPlausibleDuration,
+  includesUri,
+} from '../session';
+import { isObservedLate } from '../timeouts';
+import { probeTrack } from '../tracks/probeTrack';
+import {
+  confirmTrack,
+  finishTrack,
+  replaceOutdatedTrack,
+} from './advanceQueue';
+import { followAdvance, followSelfAdvance } from './followDevice';
+import {
+  handleIdleObservation,
+  showExternalPlayback,
+} from './handleIdleObservation';
 
 const getLastPositionSec = player =>
   getQueuePositionSec(player, player.runtime.session.measuredAtMs);
@@ -49,7 +56,7 @@ function interruptSession(player, item) {
 }
 
 /** Some devices report a URI of their own for the track that they were given. */
-function learnUriAlias(player, observation) {
+function addUriAlias(player, observation) {
   const { session } = player.runtime;
   const isAlias =
     !session.hasPlayed &&
@@ -106,12 +113,12 @@ async function handleFailure(player, observation, signal) {
 async function handleUnconfirmedTrack(player, observation, signal) {
   const result = await raceWithSignal(probeTrack(player), signal);
   const { session, reportsPosition } = player.runtime;
-  const isQuirk =
+  const omitsPosition =
     !observation.positionSec &&
     (!reportsPosition || hasPlausibleDuration(session));
   if (result === 'unknown') {
     await continueSession(player, observation);
-  } else if (result === 'available' && isQuirk) {
+  } else if (result === 'available' && omitsPosition) {
     await continueSession(player, observation, { isConfirmed: true });
   } else {
     await handleFailure(player, observation, signal);
@@ -170,13 +177,13 @@ async function applyVerdict(player, verdict, observation, signal) {
 }
 
 /** Ends the session if the device has gone to standby or to another input. */
-export async function releaseLostDevice(player, signal) {
+export async function releaseUnavailableInput(player, signal) {
   const sourceType = player.runtime.session?.sourceType;
-  const isLost =
+  const isUnavailable =
     sourceType &&
     !selectCanContinuePlayback(player.getState(), sourceType) &&
-    !(await raceWithSignal(isDeviceStillOurs(player, sourceType), signal));
-  if (isLost) {
+    !(await raceWithSignal(canContinueOnDevice(player, sourceType), signal));
+  if (isUnavailable) {
     cueAt(player, getLastPositionSec(player));
   }
 }
@@ -200,7 +207,7 @@ export async function handleObservation(player, observation, signal) {
     await handleIdleObservation(player, observation, signal);
     runtime.lastUri = observation.uri;
   } else {
-    runtime.session = learnUriAlias(player, observation);
+    runtime.session = addUriAlias(player, observation);
     const verdict = classifyObservation(
       runtime.session,
       observation,

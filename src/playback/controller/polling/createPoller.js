@@ -1,17 +1,20 @@
-import { pollFailed, pollSucceeded } from '../../devices/deviceActions';
-import { selectIsAppActive } from '../../devices/deviceSelectors';
-import { refreshDeviceStatus } from '../../devices/statusThunks';
-import { selectIsNowPlayingVisible } from '../playbackSelectors';
-import { raceWithSignal } from './createTaskQueue';
-import { handleObservation, releaseLostDevice } from './handleObservation';
-import { getControls, getObservedSourceType, getOutput } from './outputs';
+import { pollFailed, pollSucceeded } from '../../../devices/deviceActions';
+import { selectIsAppActive } from '../../../devices/deviceSelectors';
+import { refreshDeviceStatus } from '../../../devices/statusThunks';
+import { selectIsNowPlayingVisible } from '../../playbackSelectors';
+import { raceWithSignal } from '../createTaskQueue';
+import { getControls, getObservedSourceType, getOutput } from '../outputs';
+import {
+  handleObservation,
+  releaseUnavailableInput,
+} from '../reconciliation/handleObservation';
+import { listQueuedItems } from '../runtime';
 import {
   DEFAULT_POLL_INTERVAL_MS,
   NOW_PLAYING_POLL_INTERVAL_MS,
   getExtraPollDelayMs,
 } from './pollDelay';
 import { readObservation } from './readObservation';
-import { listQueuedItems } from './runtime';
 
 const DEFERRED_START_POLL_DELAY_MS = 1000;
 
@@ -22,7 +25,7 @@ async function pollOutput(player, signal) {
     return true;
   }
   try {
-    await releaseLostDevice(player, signal);
+    await releaseUnavailableInput(player, signal);
     const sourceType = getObservedSourceType(player);
     const observation = await raceWithSignal(
       readObservation(player, sourceType),
@@ -45,7 +48,7 @@ async function pollOutput(player, signal) {
  * Polls the device at the regular interval, at the expected end of a track and
  * on each of its events. Only regular polls count toward a lost connection.
  *
- * @param {import('./runtime').Player} player
+ * @param {import('../runtime').Player} player
  * @param {() => void} onPolled
  */
 export function createPoller(player, onPolled) {

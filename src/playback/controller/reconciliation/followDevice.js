@@ -1,19 +1,20 @@
-import { findEntry, findEntryIndex } from '../queue/queueModel';
-import { entryMoved, entrySelected } from '../queue/queueSlice';
-import { reportFailedTrack, reportSkippedEntries } from './playbackMessages';
-import { getPlayerEntry, getQueue, listQueuedItems } from './runtime';
+import { findEntry, findEntryIndex } from '../../queue/queueModel';
+import { entryMoved, entrySelected } from '../../queue/queueSlice';
+import { reportFailedTrack, reportSkippedEntries } from '../playbackMessages';
+import { getPlayerEntry, getQueue, listQueuedItems } from '../runtime';
 import {
   applyObservation,
   createDeviceItem,
   createSession,
   getOvershootSec,
   includesUri,
+  isItemCurrent,
   isNearEnd,
   isSelfAdvancing,
   matchesItem,
-} from './session';
-import { isObservedLate } from './timeouts';
-import { getUpcomingEntry, stopsAtTrackEnd } from './upcomingEntry';
+} from '../session';
+import { isObservedLate } from '../timeouts';
+import { getUpcomingEntry, stopsAtTrackEnd } from '../tracks/upcomingEntry';
 
 const MAX_CARRIED_OVERSHOOT_SEC = 3;
 
@@ -31,6 +32,7 @@ export function adoptItem(player, item, observation) {
   const session = createSession(item, sourceType, atMs, {
     status: 'playing',
     hasPlayed: true,
+    isPausePending: previous?.isPausePending ?? false,
     ...(isJustChanged ? { positionSec: overshootSec } : { settleUntilMs: 0 }),
   });
   Object.assign(runtime, {
@@ -135,7 +137,8 @@ export function followAdvance(player, item, observation) {
   const wasSuccessor = [deviceSuccessor, ...replacedItems].some(
     successor => successor && matchesItem(successor, observation),
   );
-  const isExpected = entry?.id === item.entryId;
+  const isExpected =
+    entry?.id === item.entryId && isItemCurrent(item, entry.track);
   const isNaturalChange =
     item.deviceEntryId === null || isNearEnd(session, observation.atMs);
   const isOutdated =

@@ -1,4 +1,4 @@
-import { getOvershootSec } from './session';
+import { getOvershootSec } from '../session';
 
 export const NOW_PLAYING_POLL_INTERVAL_MS = 1000;
 export const DEFAULT_POLL_INTERVAL_MS = 5000;

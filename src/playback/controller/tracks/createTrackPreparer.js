@@ -1,6 +1,6 @@
-import { PHONE_DEVICE_ID } from '../../devices/phoneDevice';
-import { resolveTrack } from '../../library/resolution/resolveTrack';
-import { isSelfAdvancing } from './session';
+import { PHONE_DEVICE_ID } from '../../../devices/phoneDevice';
+import { resolveTrack } from '../../../library/resolution/resolveTrack';
+import { isSelfAdvancing } from '../session';
 
 /**
  * @typedef {{status: 'resolved', track: object}

@@ -1,15 +1,15 @@
-import { selectSleepTimer } from '../playbackSelectors';
-import { iterateFollowingEntries } from '../queue/playOrder';
-import { getCurrentEntry } from '../queue/queueModel';
-import { getQueue } from './runtime';
-import { getOvershootSec } from './session';
+import { selectStopsAtTrackEnd } from '../../playbackSelectors';
+import { iterateFollowingEntries } from '../../queue/playOrder';
+import { getCurrentEntry } from '../../queue/queueModel';
+import { getQueue } from '../runtime';
+import { getOvershootSec } from '../session';
 
 const MAX_LOOKUP_COUNT = 25;
 // The upcoming track is checked once more this long before it plays.
 const FINAL_CHECK_LEAD_SEC = 12;
 
 export function stopsAtTrackEnd(player) {
-  return selectSleepTimer(player.getState())?.kind === 'endOfTrack';
+  return selectStopsAtTrackEnd(player.getState());
 }
 
 function* iterateCandidates(player) {

@@ -1,9 +1,9 @@
-import { findEntry } from '../queue/queueModel';
+import { findEntry } from '../../queue/queueModel';
+import { startPlayback } from '../commands/startPlayback';
+import { reportMissedAdvance } from '../playbackMessages';
+import { getPlayerEntry, getQueue, getQueuePositionSec } from '../runtime';
+import { matchesItem } from '../session';
 import { adoptItem } from './followDevice';
-import { reportMissedAdvance } from './playbackMessages';
-import { getPlayerEntry, getQueue, getQueuePositionSec } from './runtime';
-import { matchesItem } from './session';
-import { startPlayback } from './startPlayback';
 
 // A device may acknowledge Stop before it has stopped.
 const STOP_SETTLE_MS = 1500;
@@ -36,11 +36,11 @@ export async function handleIdleObservation(player, observation, signal) {
     item &&
     runtime.deferredStartUntilMs === null &&
     findEntry(getQueue(player), item.entryId);
-  const isOursOrSilent =
+  const isOwnOrStopped =
     isStopped || item || observation.uri === runtime.lastUri;
   if (canAdoptItem) {
     adoptItem(player, item, observation);
-  } else if (runtime.deferredStartUntilMs === null || !isOursOrSilent) {
+  } else if (runtime.deferredStartUntilMs === null || !isOwnOrStopped) {
     showExternalPlayback(player, observation);
   } else if (observation.atMs > runtime.deferredStartUntilMs) {
     runtime.deferredStartUntilMs = null;

@@ -1,26 +1,28 @@
-import { queueEnded } from '../playbackActions';
-import { iterateFollowingEntries } from '../queue/playOrder';
-import { findEntry, findEntryIndex } from '../queue/queueModel';
-import { entrySelected } from '../queue/queueSlice';
-import { claimDevice } from './claimDevice';
-import { raceWithSignal } from './createTaskQueue';
-import { loadEntry, stopSession } from './loadEntry';
-import { isSilence, requireOutput } from './outputs';
+import { queueEnded } from '../../playbackActions';
+import { iterateFollowingEntries } from '../../queue/playOrder';
+import { findEntry, findEntryIndex } from '../../queue/queueModel';
+import { entrySelected } from '../../queue/queueSlice';
+import { raceWithSignal } from '../createTaskQueue';
+import { isNoResponseError, requireOutput } from '../outputs';
 import {
   reportFailedTrack,
   reportFailureRun,
   reportInterruption,
+  reportMissedAdvance,
   reportSkippedEntries,
   reportStartError,
   reportUnavailableEntry,
-} from './playbackMessages';
-import { publishPlayback } from './publishPlayback';
-import { cueAt, getPlayerEntry, getQueue } from './runtime';
-import { MAX_OVERDUE_SEC } from './timeouts';
+} from '../playbackMessages';
+import { createCue, cueAt, getPlayerEntry, getQueue } from '../runtime';
+import { MAX_OVERDUE_SEC } from '../timeouts';
+import { claimDevice } from './claimDevice';
+import { loadEntry, stopSession } from './loadEntry';
 
 const MAX_FAILURE_COUNT = 3;
 // A server in mid-scan finds nothing, and each lookup costs it a search.
 const MAX_MISSING_TRACK_COUNT = 25;
+// Lookups that took longer than this spanned a suspension of the app.
+const MAX_LOOKUP_DURATION_MS = 120000;
 
 /** Stops with an error, keeping the queue at `entryId` and `positionSec`. */
 async function haltAt(player, { entryId, positionSec }) {
@@ -107,7 +109,7 @@ async function tryLoadEntry(player, request, signal) {
     await loadEntry(player, request, signal);
     return true;
   } catch (error) {
-    if (error.code === 'aborted' || isSilence(error)) {
+    if (error.code === 'aborted' || isNoResponseError(error)) {
       throw error;
     }
     const output = requireOutput(player, request.track.sourceType);
@@ -132,10 +134,16 @@ async function haltAtUnavailableEntry(player, skips, positionSec) {
 async function playFirstPlayableEntry(player, options, signal) {
   let { positionSec, isAutomatic } = options;
   while (positionSec !== null && getPlayerEntry(player)) {
-    player.runtime.cue = { entryId: getPlayerEntry(player).id, positionSec };
+    player.runtime.cue = createCue(player, positionSec);
+    const lookupStartMs = Date.now();
     const { entry, track, skips } = await findPlayableEntry(player, signal);
     if (entry === null) {
       await haltAtUnavailableEntry(player, skips, positionSec);
+      return;
+    }
+    if (Date.now() - lookupStartMs > MAX_LOOKUP_DURATION_MS) {
+      await stopSession(player);
+      reportMissedAdvance(player);
       return;
     }
     const isClaimed = await raceWithSignal(
@@ -176,9 +184,9 @@ export async function startPlayback(player, options, signal) {
     isLoading: true,
     hasError: false,
     deferredStartUntilMs: null,
-    cue: { entryId: getPlayerEntry(player)?.id, positionSec },
+    cue: createCue(player, positionSec),
   });
-  publishPlayback(player);
+  player.publish();
   try {
     await playFirstPlayableEntry(player, { positionSec, isAutomatic }, signal);
   } catch (error) {

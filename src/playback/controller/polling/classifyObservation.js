@@ -1,4 +1,3 @@
-import { classifyStop } from './classifyStop';
 import {
   estimatePositionSec,
   getDurationSec,
@@ -7,21 +6,22 @@ import {
   isNearEnd,
   isSelfAdvancing,
   matchesItem,
-} from './session';
-import { STALL_TIMEOUT_MS, hasStartTimedOut } from './timeouts';
+} from '../session';
+import { STALL_TIMEOUT_MS, hasStartTimedOut } from '../timeouts';
+import { classifyStop } from './classifyStop';
 
 /**
  * What the device holds beside the current track.
  *
  * @typedef {object} QueuedItems
- * @property {import('./session').DeviceItem[]} upcoming What it plays next, in order.
- * @property {import('./session').DeviceItem[]} others Earlier and replaced items.
+ * @property {import('../session').DeviceItem[]} upcoming What it plays next, in order.
+ * @property {import('../session').DeviceItem[]} others Earlier and replaced items.
  */
 
 /**
  * @typedef {object} Verdict
  * @property {'waiting'|'continuing'|'unconfirmed'|'advanced'|'ended'|'interrupted'|'failed'|'takenOver'} type
- * @property {?import('./session').DeviceItem} [item] The item that the device
+ * @property {?import('../session').DeviceItem} [item] The item that the device
  *   moved to, last played ('ended') or stopped in ('interrupted').
  * @property {number} [overdueSec] How long the device has been silent.
  * @property {boolean} [isStillPlaying] The device has not stopped by itself.
@@ -154,8 +154,8 @@ function classifyCurrentTrack(session, observation, items) {
 /**
  * Decides what `observation` means for `session`.
  *
- * @param {import('./session').Session} session
- * @param {import('./session').Observation} observation
+ * @param {import('../session').Session} session
+ * @param {import('../session').Observation} observation
  * @param {QueuedItems} queuedItems
  * @returns {Verdict}
  */

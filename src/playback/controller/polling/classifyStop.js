@@ -6,8 +6,8 @@ import {
   isNearEnd,
   isSelfAdvancing,
   matchesItem,
-} from './session';
-import { MAX_OBSERVATION_GAP_MS, hasStartTimedOut } from './timeouts';
+} from '../session';
+import { MAX_OBSERVATION_GAP_MS, hasStartTimedOut } from '../timeouts';
 
 // Devices report a short stop between two gapless tracks, and while another
 // controller replaces the track.

@@ -1,7 +1,12 @@
-import { selectDevicePreferences } from '../../devices/deviceSelectors';
-import { getOutput, isNetworkSource, requireOutput } from './outputs';
-import { getActiveSession } from './runtime';
-import { createDeviceItem, estimatePositionSec, includesUri } from './session';
+import { selectDevicePreferences } from '../../../devices/deviceSelectors';
+import { getOutput, isNetworkSource, requireOutput } from '../outputs';
+import { getActiveSession, getPlayerEntry } from '../runtime';
+import {
+  createDeviceItem,
+  estimatePositionSec,
+  includesUri,
+  isItemCurrent,
+} from '../session';
 import { getUpcomingEntry, prepareUpcomingEntry } from './upcomingEntry';
 
 const RETRY_DELAY_MS = 5000;
@@ -51,10 +56,10 @@ export async function withdrawPreload(player) {
     return;
   }
   const nextUri = await output.getNextUri?.();
-  const isOurs = output.getNextUri
+  const isOwn = output.getNextUri
     ? items.some(item => includesUri(item.uris, nextUri))
     : !runtime.external;
-  if (isOurs) {
+  if (isOwn) {
     await output.preloadTrack(null);
   }
   Object.assign(runtime, { preload: null, replacedItems: [] });
@@ -63,7 +68,7 @@ export async function withdrawPreload(player) {
 function isPreloadCurrent(preload, { entry, track }) {
   return (
     preload?.entryId === entry.id &&
-    (track.uri === null || includesUri(preload.uris, track.uri)) &&
+    isItemCurrent(preload, track) &&
     (preload.isAcknowledged || Date.now() - preload.sentAtMs < RETRY_DELAY_MS)
   );
 }
@@ -74,10 +79,9 @@ function canPreload(player, session, { entry, track }) {
     player.getState(),
     player.deviceId,
   );
-  const { entries, currentIndex } = player.getState().queue;
   const isSameTrack =
     includesUri(session.uris, track.uri) ||
-    (track.uri === null && entries[currentIndex].track.id === track.id);
+    (track.uri === null && getPlayerEntry(player).track.id === track.id);
   return (
     isGaplessEnabled &&
     isNetworkSource(track.sourceType) &&

@@ -1,4 +1,4 @@
-import { getPlayerEntry } from './runtime';
+import { getPlayerEntry } from '../runtime';
 
 const PROBE_TIMEOUT_MS = 3000;
 const MAX_PROBE_RESPONSE_BYTES = 65536;
