@@ -1,24 +1,21 @@
-// An item without a class is read as a track.
-const TRACK_CLASS_PATTERN =
-  /<upnp:class>object\.item\.audioItem\.musicTrack<\/upnp:class>/g;
 // A creator that one of the next few properties repeats as the artist.
 const REPEATED_CREATOR_PATTERN =
   /<dc:creator>([^<]*)<\/dc:creator>(?=(?:<[\w:]+>[^<]*<\/[\w:]+>){0,4}<upnp:artist>\1<)/g;
-// Elements are matched by local name, so a declaration has no effect.
-const ART_NAMESPACE_PATTERN = /(<upnp:albumArtURI[^<>]*?) xmlns:dlna="[^"<]*"/g;
 // A value ends at the next property tag, so unclosed tags are not rescanned.
 const PROPERTY_PATTERN =
   /(<((?:dc|upnp):\w+)(?:\s[^<>]*[^/<>])?>)((?:(?!<(?:dc|upnp):)[^]){0,1000}?)(<\/\2>)/g;
 
 /**
- * Removes markup that cannot change the parsed objects. The XML parser's cost
- * is per tag, and this removes about a fifth of the tags in a list of tracks.
+ * Removes markup that cannot change the parsed objects, since the XML parser's
+ * cost is per tag and per attribute. An item is a restricted track by default,
+ * and elements are matched by local name, so a namespace has no effect.
  */
 export function removeRedundantMarkup(xml) {
   return xml
-    .replace(TRACK_CLASS_PATTERN, '')
-    .replace(REPEATED_CREATOR_PATTERN, '')
-    .replace(ART_NAMESPACE_PATTERN, '$1');
+    .replaceAll('<upnp:class>object.item.audioItem.musicTrack</upnp:class>', '')
+    .replaceAll(' restricted="1"><', '><')
+    .replaceAll(' xmlns:dlna="urn:schemas-dlna-org:metadata-1-0/">', '>')
+    .replace(REPEATED_CREATOR_PATTERN, '');
 }
 
 /** Escapes `<` in property values, for devices that decode metadata once too often. */

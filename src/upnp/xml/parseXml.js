@@ -29,6 +29,9 @@ const parser = new XMLParser({
   parseTagValue: false,
   processEntities: false,
   trimValues: false,
+  // Null keeps a value as it is and skips the parser's conversion of it.
+  tagValueProcessor: () => null,
+  attributeValueProcessor: () => null,
   maxNestedTags: MAX_XML_DEPTH,
 });
 
@@ -64,7 +67,7 @@ function convertNodes(name, rawAttributes, nodes, depth) {
 }
 
 export function assertNoEntityDeclarations(xml) {
-  if (xml.includes('<!DOCTYPE') && xml.includes('<!ENTITY')) {
+  if (xml.includes('!DOCTYPE') && xml.includes('<!ENTITY')) {
     throw new UpnpInvalidResponseError('XML has a DOCTYPE with entities');
   }
 }
