@@ -228,6 +228,25 @@ test('a file in another encoding changes nothing', async () => {
   expect(await app.listStoredPlaylists()).toEqual([]);
 });
 
+test('a cancelled import starts no search for the entries ahead', async () => {
+  const app = await startPlaylistApp({ tracks: TRACKS });
+  const controller = new AbortController();
+  app.platform.files.setPickedFiles([
+    { name: 'a.m3u', bytes: 'Jóga.flac\n'.repeat(4) },
+  ]);
+  const { request } = app.platform.http;
+  app.platform.http.request = options => {
+    if (options.body?.includes(':Search ')) {
+      controller.abort();
+    }
+    return request(options);
+  };
+
+  await app.dispatch(importPlaylist({ signal: controller.signal }));
+
+  expect(app.server.getActions('Search')).toHaveLength(1);
+});
+
 test('a cancelled import changes nothing', async () => {
   const app = await startPlaylistApp({ tracks: TRACKS });
   const controller = new AbortController();

@@ -1,3 +1,4 @@
+import { assertNotAborted } from '../../library/libraryErrors';
 import { connectServerLookup } from '../../library/resolution/createServerLookup';
 import { normalizeText } from '../../library/resolution/recordingIdentity';
 import { parseHttpUrl } from '../../lib/url';
@@ -30,11 +31,8 @@ async function searchServer(lookup, hints) {
   for (const reading of hints.readings) {
     const tags = { ...reading, album: hints.album };
     const tracks = (await lookup.searchTracks(tags, isMatch)).filter(isMatch);
-    if (tracks.length > MAX_LOCATED_TRACK_COUNT) {
-      return tracks;
-    }
     if (tracks.length > 0) {
-      return Promise.all(tracks.map(lookup.locateTrack));
+      return tracks;
     }
   }
   return [];
@@ -43,11 +41,24 @@ async function searchServer(lookup, hints) {
 function createServerSource(lookup, signal) {
   const { hostname } = parseHttpUrl(lookup.description.descriptionUrl);
   let indexPromise = null;
+  // Each search follows the previous one, and fails at once if that one failed.
+  let lastSearch = Promise.resolve();
+
+  async function searchAndLocate(hints) {
+    lastSearch = lastSearch.then(() => {
+      assertNotAborted(signal);
+      return searchServer(lookup, hints);
+    });
+    const tracks = await lastSearch;
+    return tracks.length > MAX_LOCATED_TRACK_COUNT
+      ? tracks
+      : Promise.all(tracks.map(lookup.locateTrack));
+  }
 
   return async function findCandidates(hints) {
     const isBareUrl = hints.url?.hostname === hostname && !hints.hasLabel;
     if (!isBareUrl && (await lookup.canSearch())) {
-      return searchServer(lookup, hints);
+      return searchAndLocate(hints);
     }
     indexPromise ??= lookup.listAllTracks(signal).then(indexTracks);
     return (await indexPromise)(hints);

@@ -15,6 +15,9 @@ import { createUndecidedTrack } from './undecidedTrack';
  * @property {boolean} isKept Whether the playlist holds a marked entry for it.
  */
 
+// The next entry is searched for while the containers of earlier ones are read.
+const LOOKAHEAD_ENTRY_COUNT = 3;
+
 async function matchForeignEntry(m3uEntry, sources) {
   const hints = buildEntryHints(m3uEntry);
   const candidates = await sources.findCandidates(hints);
@@ -39,11 +42,25 @@ export async function matchM3uEntries(m3uEntries, options) {
   const entries = [];
   const problems = [];
   const totalCount = m3uEntries.length;
+  const matchesByEntry = new Map();
+
+  function startMatch(m3uEntry) {
+    if (!matchesByEntry.has(m3uEntry)) {
+      const match = m3uEntry.snapshot
+        ? adoptSnapshot(m3uEntry.snapshot, options)
+        : matchForeignEntry(m3uEntry, sources);
+      // After a cancellation or a failure, a match ahead is never awaited.
+      match.catch(() => {});
+      matchesByEntry.set(m3uEntry, match);
+    }
+  }
+
   await forEachEntry(m3uEntries, signal, async (m3uEntry, index) => {
     onProgress?.({ phase: 'matching', completedCount: index, totalCount });
-    const entry = m3uEntry.snapshot
-      ? await adoptSnapshot(m3uEntry.snapshot, options)
-      : await matchForeignEntry(m3uEntry, sources);
+    m3uEntries
+      .slice(index, index + 1 + LOOKAHEAD_ENTRY_COUNT)
+      .forEach(startMatch);
+    const entry = await matchesByEntry.get(m3uEntry);
     if (entry.track) {
       entries.push(entry);
     }
