@@ -5,17 +5,16 @@ import { getRangeTracks, readRange } from '../../library/paging/readRange';
 import { selectSourceHostName } from '../../library/sourceSelectors';
 import { traverseInOrder } from '../../library/traversal/traverseInOrder';
 import { traverseRandomly } from '../../library/traversal/traverseRandomly';
-import { formatNumber } from '../../lib/formatting';
 import { describeError } from '../../messages/describeError';
 import { showMessage } from '../../messages/messagesSlice';
-import { MAX_QUEUE_LENGTH } from '../queue/queueModel';
-import { addTracksToQueue, playTracksNext } from '../queueThunks';
+import {
+  addTracksToQueue,
+  playTracksNext,
+  QUEUE_LIMIT_TEXT,
+} from '../queueThunks';
 import { createQueueFiller } from './createQueueFiller';
 
 const PRECEDING_RANGE_SIZE = 200;
-const LIMIT_TEXT = `The queue holds up to ${formatNumber(
-  MAX_QUEUE_LENGTH,
-)} tracks.`;
 
 function reportError(error, container) {
   return (dispatch, getState) => {
@@ -56,7 +55,7 @@ function runQueueFill(container, fillerOptions, fillQueue) {
       const outcome = fillerOptions.shuffle
         ? `They were picked from all of “${container.title}”.`
         : 'The rest were left out.';
-      dispatch(showMessage({ text: `${LIMIT_TEXT} ${outcome}` }));
+      dispatch(showMessage({ text: `${QUEUE_LIMIT_TEXT} ${outcome}` }));
     }
   };
 }
