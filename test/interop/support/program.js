@@ -148,6 +148,8 @@ export function createProgram(programName, options) {
             expectedCount,
         {
           timeoutMs: INDEX_TIMEOUT_MS,
+          // Each count locks the database, which stalls a long scan.
+          intervalMs: 50 + expectedCount / 50,
           description: `${programName} to list ${expectedCount} tracks`,
         },
       );

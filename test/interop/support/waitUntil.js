@@ -8,7 +8,11 @@ const POLL_INTERVAL_MS = 50;
  */
 export async function waitUntil(
   getResult,
-  { timeoutMs = 30000, description = String(getResult) } = {},
+  {
+    timeoutMs = 30000,
+    intervalMs = POLL_INTERVAL_MS,
+    description = String(getResult),
+  } = {},
 ) {
   const deadlineMs = Date.now() + timeoutMs;
   let lastError;
@@ -21,7 +25,7 @@ export async function waitUntil(
     } catch (error) {
       lastError = error;
     }
-    await sleep(POLL_INTERVAL_MS);
+    await sleep(intervalMs);
   }
   throw new Error(
     `Exceeded timeoutMs=${timeoutMs} waiting for: ${description}`,
