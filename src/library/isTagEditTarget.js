@@ -1,4 +1,4 @@
-import { getFileKey } from './traversal/traversalRules';
+import { getFileKey } from './getFileKey';
 
 /**
  * Returns whether `edit`, the payload of trackTagsUpdated, applies to `track`.

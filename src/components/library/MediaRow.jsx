@@ -1,14 +1,12 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { getFileKey } from '../../library/traversal/traversalRules';
+import { getFileKey } from '../../library/getFileKey';
 import { selectNowPlayingTrack } from '../../playback/playbackSelectors';
 import { createThemedStyles } from '../../theme/useTheme';
 import { LevelIcon } from '../media/LevelIcon';
 import { TrackRow } from '../media/TrackRow';
-import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { MediaArtwork } from './MediaArtwork';
@@ -66,12 +64,6 @@ export const MediaRow = memo(function MediaRowContent({
   } else if (isContainer) {
     leading = <MediaArtwork object={object} />;
   }
-  let status;
-  if (isSelecting) {
-    status = <SelectionMark isSelected={isSelected} />;
-  } else if (isContainer) {
-    status = <Icon icon={ChevronRight} size={18} color="textSecondary" />;
-  }
 
   return (
     <TrackRow
@@ -79,7 +71,7 @@ export const MediaRow = memo(function MediaRowContent({
       subtitle={subtitle}
       aria-label={[object.title, subtitle].filter(Boolean).join(', ')}
       leading={leading}
-      status={status}
+      status={isSelecting ? <SelectionMark isSelected={isSelected} /> : null}
       trailing={
         !isSelecting && (
           <IconButton

@@ -120,7 +120,7 @@ export function createLetterLocator({ source, container, firstPage }) {
   // The source's total may be too large; a probe past the end reveals that.
   let maxObjectCount = Infinity;
 
-  async function probe(centerIndex, objectCount, signal) {
+  async function probeTitles(centerIndex, objectCount, signal) {
     const startingIndex = Math.max(
       0,
       Math.min(centerIndex - PROBE_SIZE / 2, objectCount - PROBE_SIZE),
@@ -171,7 +171,7 @@ export function createLetterLocator({ source, container, firstPage }) {
           probeIndex = count - 1;
         }
       }
-      await probe(probeIndex, count, signal);
+      await probeTitles(probeIndex, count, signal);
     }
   }
 

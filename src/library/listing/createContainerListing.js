@@ -60,7 +60,7 @@ export function createContainerListing({ container, source, pageStore }) {
   let session = null;
   let lastRequest = null;
 
-  function publish(changes) {
+  function updateSnapshot(changes) {
     snapshot = { ...snapshot, ...changes };
     listeners.forEach(listener => listener());
   }
@@ -85,7 +85,7 @@ export function createContainerListing({ container, source, pageStore }) {
     const slotCount =
       totalCount ??
       Math.max(snapshot.slotCount, size.minCount + TRAILING_PLACEHOLDER_COUNT);
-    publish({
+    updateSnapshot({
       pages,
       totalCount,
       slotCount: Math.min(slotCount, MAX_CONTAINER_OBJECT_COUNT),
@@ -95,9 +95,9 @@ export function createContainerListing({ container, source, pageStore }) {
   function acceptError(error) {
     if (CONTENT_GONE_CODES.includes(error.code)) {
       freshPageIndexes.clear();
-      publish({ ...EMPTY_SNAPSHOT, error });
+      updateSnapshot({ ...EMPTY_SNAPSHOT, error });
     } else {
-      publish({ error });
+      updateSnapshot({ error });
     }
   }
 
@@ -168,7 +168,7 @@ export function createContainerListing({ container, source, pageStore }) {
 
   function retry() {
     if (snapshot.error) {
-      publish({ error: null });
+      updateSnapshot({ error: null });
     }
     loadMissingPages();
   }

@@ -2,7 +2,7 @@
 // one directory after another, and for each file first the file's own object,
 // then its copies in the artist, album and genre views.
 import { ignoreFault } from '../../upnp/errors';
-import { getFileKey } from '../traversal/traversalRules';
+import { getFileKey } from '../getFileKey';
 import { compareByDiscAndTrack } from './albumOrder';
 
 const MAX_COPY_COUNT = 10;

@@ -1,16 +1,7 @@
+import { getFileKey } from '../getFileKey';
+
 /** Ends the traversal of a source whose containers nest without end. */
 export const MAX_TRAVERSAL_DEPTH = 16;
-
-/**
- * Identifies a file, which a server lists under another object ID in each
- * view. Gerbera and Rygel change the URI too, and Gerbera the title.
- */
-export function getFileKey(track) {
-  const { serverId, sizeBytes, durationSec, album, trackNumber, title } = track;
-  return sizeBytes
-    ? [serverId, sizeBytes, durationSec, album, trackNumber ?? title].join('\n')
-    : (track.uri ?? track.id);
-}
 
 /**
  * Returns a predicate that accepts each container once, and each file only in

@@ -23,7 +23,7 @@ export function createQueueFiller(
     !signal.aborted && selectQueue(getState()).id === queueId;
   const hasStarted = () => queuedCount > 0;
 
-  function extend(tracks, position) {
+  function addBatch(tracks, position) {
     if (!isCurrent()) {
       return false;
     }
@@ -36,7 +36,7 @@ export function createQueueFiller(
   function flush() {
     const tracks = pendingTracks;
     pendingTracks = [];
-    return hasStarted() && extend(tracks, 'end');
+    return hasStarted() && addBatch(tracks, 'end');
   }
 
   function append(tracks) {
@@ -59,7 +59,7 @@ export function createQueueFiller(
     return pendingTracks.length < batchSize || flush();
   }
 
-  const prepend = tracks => extend(tracks, 'start');
+  const prepend = tracks => addBatch(tracks, 'start');
 
   return {
     append,

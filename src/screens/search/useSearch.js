@@ -54,7 +54,7 @@ export function useSearch(containers, query, { canFilter = false } = {}) {
   });
 
   async function runSearch(container, { signal, isRenewal }) {
-    function report(status, results, error = null) {
+    function reportOutcome(status, results, error = null) {
       if (!signal.aborted) {
         const outcome = {
           requestKey,
@@ -75,12 +75,12 @@ export function useSearch(containers, query, { canFilter = false } = {}) {
           // Partial results would shorten the list under the user's finger.
           onResults: isRenewal
             ? undefined
-            : partialResults => report('searching', partialResults),
+            : partialResults => reportOutcome('searching', partialResults),
         }),
       );
-      report(results ? 'finished' : 'unsupported', results);
+      reportOutcome(results ? 'finished' : 'unsupported', results);
     } catch (error) {
-      report('failed', null, error);
+      reportOutcome('failed', null, error);
     }
   }
 
