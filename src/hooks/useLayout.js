@@ -3,6 +3,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COMPACT_FONT_SCALE, sizes } from '../theme/tokens';
 
 const MIN_TWO_PANE_HEIGHT = 600;
+const NARROW_WIDTH = 360;
+const SHORT_HEIGHT = 480;
 const MIN_BOTTOM_INSET = 16;
 
 /** Returns the measurements that depend on the window and the text scale. */
@@ -19,6 +21,8 @@ export function useLayout() {
     (isTwoPane ? sizes.playerPaneWidth : 0);
   return {
     isTwoPane,
+    isNarrow: width < NARROW_WIDTH,
+    isShort: height < SHORT_HEIGHT,
     isLargeText: fontScale > COMPACT_FONT_SCALE,
     pageMargin,
     stackWidth,

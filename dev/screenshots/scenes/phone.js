@@ -9,6 +9,7 @@ async function playPhoneAlbum(preview) {
   await openPhoneMusic(preview);
   await preview.tap(/^Felt & Wire/, /^Soft Pedal/, /^Now playing/);
   await preview.getText(/^Keep Faceplate open$/).waitFor();
+  await preview.getText(/^0:0[2-9]$/).waitFor();
 }
 
 function createStateScene(name, os, text, prepare) {

@@ -25,7 +25,8 @@ import { CoverTile } from './CoverTile';
 import { MediaArtwork } from './MediaArtwork';
 
 const COVER_SIZE = 104;
-const LARGE_TEXT_COVER_SIZE = 150;
+const LARGE_COVER_SIZE = 150;
+const MIN_WIDTH_FOR_LARGE_COVERS = 600;
 
 // The tracks are snapshots, so each one is resolved before it plays.
 const getSavedTracks = ({ tracks }) => ({ tracks, isSaved: true });
@@ -73,7 +74,9 @@ function EntryActionsSheet({ entry, onClose }) {
 /** The covers of recently played albums, for a page with the usual margins. */
 export function RecentlyPlayed() {
   const dispatch = useDispatch();
-  const { pageMargin, isLargeText } = useLayout();
+  const { pageMargin, contentWidth, isLargeText } = useLayout();
+  const hasLargeCovers =
+    isLargeText || contentWidth >= MIN_WIDTH_FOR_LARGE_COVERS;
   const entries = useSelector(selectHistoryEntries);
   const [sheetEntry, setSheetEntry] = useState(null);
   const playEntry = useLatestCallback((track, index) =>
@@ -104,7 +107,7 @@ export function RecentlyPlayed() {
             index={index}
             title={getTitle(entry)}
             subtitle={getSharedArtist(entry.tracks)}
-            size={isLargeText ? LARGE_TEXT_COVER_SIZE : COVER_SIZE}
+            size={hasLargeCovers ? LARGE_COVER_SIZE : COVER_SIZE}
             onPress={playEntry}
             onShowActions={showActions}
           />

@@ -16,16 +16,14 @@ export function ArtBackdrop({ uri, height, textOffset = 0.55, direction }) {
   if (!uri) {
     return null;
   }
+  const isHorizontal = direction === 'horizontal';
   return (
     <View aria-hidden style={[styles.backdrop, { height: height ?? '100%' }]}>
       <Image
         source={{ uri }}
         blurRadius={40}
         resizeMethod="resize"
-        style={[
-          styles.image,
-          direction === 'horizontal' && styles.fullHeightImage,
-        ]}
+        style={[styles.image, isHorizontal && styles.fullHeightImage]}
       />
       <Gradient
         color={colors.background}
@@ -33,7 +31,8 @@ export function ArtBackdrop({ uri, height, textOffset = 0.55, direction }) {
         stops={[
           [0, TOP_OPACITY],
           [textOffset * 0.3, TOP_OPACITY],
-          [textOffset * 0.6, ART_OPACITY],
+          // Horizontally, the header's text lies over this stop too.
+          [textOffset * 0.6, isHorizontal ? TOP_OPACITY : ART_OPACITY],
           [textOffset, TEXT_OPACITIES[name]],
           [(1 + textOffset) / 2, 1],
           [1, 1],

@@ -85,6 +85,7 @@ export function Artwork({
           {getInitial(title)}
         </Text>
       )}
+      {hasImage && <View style={[styles.edge, { borderRadius: radius }]} />}
     </View>
   );
 }
@@ -103,6 +104,12 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.divider,
   },
   recordLabel: { backgroundColor: colors.surface },
+  // Separates art from a background of the same colour.
+  edge: {
+    ...StyleSheet.absoluteFillObject,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.divider,
+  },
   dimmed: { opacity: 0.3 },
   initial: { fontFamily: fonts.medium },
 }));

@@ -4,6 +4,9 @@ import { Text } from '../ui/Text';
 export const DETAIL_COVER_SIZE = 148;
 
 function getTitleVariant(title) {
+  if (title.length > 70) {
+    return 'titleLarge';
+  }
   if (title.length > 40) {
     return 'headlineMedium';
   }
@@ -33,7 +36,11 @@ export function DetailHeader({
       <Text role="heading" variant={getTitleVariant(title)}>
         {title}
       </Text>
-      {subtitle ? <Text variant="titleMedium">{subtitle}</Text> : null}
+      {subtitle ? (
+        <Text variant={subtitle.length > 40 ? 'titleSmall' : 'titleMedium'}>
+          {subtitle}
+        </Text>
+      ) : null}
       <View style={styles.details}>
         <Text variant="caption" color="textSecondary" style={styles.shrinking}>
           {details}

@@ -70,7 +70,7 @@ export function TrackRow({
               <Text
                 variant="caption"
                 color={detailColor}
-                numberOfLines={1}
+                numberOfLines={isUnavailable ? 2 : 1}
                 style={styles.subtitle}
               >
                 {subtitle}

@@ -7,6 +7,7 @@ import { selectNowPlayingTrack } from '../../playback/playbackSelectors';
 import { COMPACT_FONT_SCALE, radii, sizes } from '../../theme/tokens';
 import { Artwork } from '../media/Artwork';
 import { splitWorkTitle } from '../media/TrackTitle';
+import { BottomFade } from '../ui/BottomFade';
 import { PressableScale } from '../ui/PressableScale';
 import { ProgressRing } from '../ui/ProgressRing';
 import { Text } from '../ui/Text';
@@ -28,7 +29,7 @@ function PositionRing() {
 
 export function MiniPlayer() {
   const navigation = useNavigation();
-  const { bottomInset } = useLayout();
+  const { bottomInset, sidePadding } = useLayout();
   const track = useSelector(selectNowPlayingTrack);
   if (!track) {
     return null;
@@ -36,7 +37,8 @@ export function MiniPlayer() {
   const { work, part } = splitWorkTitle(track.title);
   const subtitle = work ?? track.artist;
   return (
-    <View style={[styles.anchor, { bottom: bottomInset }]}>
+    <View style={[styles.anchor, sidePadding, { paddingBottom: bottomInset }]}>
+      <BottomFade height={bottomInset + sizes.miniPlayer} opaqueOffset={0.5} />
       <TranslucentSurface style={styles.bar}>
         <PressableScale
           aria-label={`Now playing: ${track.title}`}
@@ -74,15 +76,14 @@ export function MiniPlayer() {
 const styles = StyleSheet.create({
   anchor: {
     position: 'absolute',
-    left: sizes.floatingInset,
-    right: sizes.floatingInset,
-    alignItems: 'center',
+    left: 0,
+    right: 0,
+    bottom: 0,
     pointerEvents: 'box-none',
   },
   bar: {
-    width: '100%',
-    maxWidth: sizes.maxFormWidth,
     height: sizes.miniPlayer,
+    marginHorizontal: sizes.floatingInset,
     paddingLeft: 3,
     paddingRight: 4,
   },

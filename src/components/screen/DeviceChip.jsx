@@ -6,6 +6,7 @@ import {
   selectActiveDevice,
   selectActiveDeviceStatus,
 } from '../../devices/deviceSelectors';
+import { useLayout } from '../../hooks/useLayout';
 import { COMPACT_FONT_SCALE, radii, sizes } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
 import { describePowerState } from '../device/deviceLabels';
@@ -17,6 +18,7 @@ import { Text } from '../ui/Text';
 /** A header capsule with a status dot; `dotColor` is a key of the palette. */
 export function HeaderChip({ name, label, dotColor, onPress }) {
   const styles = useStyles();
+  const { isNarrow } = useLayout();
   return (
     <PressableScale aria-label={label} onPress={onPress} style={styles.target}>
       <View style={styles.chip}>
@@ -29,7 +31,9 @@ export function HeaderChip({ name, label, dotColor, onPress }) {
         >
           {name}
         </Text>
-        <Icon icon={ChevronDown} size={14} color="textSecondary" />
+        {!isNarrow && (
+          <Icon icon={ChevronDown} size={14} color="textSecondary" />
+        )}
       </View>
     </PressableScale>
   );

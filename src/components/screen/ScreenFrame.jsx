@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { sizes } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
+import { BottomFade } from '../ui/BottomFade';
 import { KeyboardAvoidingFrame } from '../ui/KeyboardAvoidingFrame';
 import { ScreenScrollContext } from './screenContext';
 
@@ -49,6 +50,7 @@ export function ScreenFrame({
           <ScreenScrollContext value={screenScroll}>
             {children}
           </ScreenScrollContext>
+          {footer && <BottomFade height={CONTENT_END_PADDING} />}
         </View>
         {footer && (
           <View

@@ -80,6 +80,8 @@ const useStyles = createThemedStyles(colors => ({
   backdrop: { alignItems: 'center', padding: sizes.pageMargin },
   dialog: {
     borderRadius: radii.sheet,
+    borderWidth: 1,
+    borderColor: colors.surfaceBorder,
     backgroundColor: colors.surface,
   },
   content: { padding: sizes.pageMargin, gap: 8 },

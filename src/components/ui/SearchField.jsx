@@ -11,7 +11,7 @@ import { BareTextInput } from './TextField';
 export function SearchField({ label, value, onChangeText, style, ...props }) {
   const styles = useStyles();
   return (
-    <View style={[styles.frame, style]}>
+    <View style={[styles.frame, value === '' && styles.emptyFrame, style]}>
       <Icon icon={Search} size={18} color="textSecondary" />
       <BareTextInput
         role="searchbox"
@@ -51,4 +51,5 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
+  emptyFrame: { paddingRight: 16 },
 }));

@@ -2,8 +2,12 @@ import { Text as NativeText, StyleSheet } from 'react-native';
 import { typography } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 
-// Headings are already large; past this scale single words no longer fit.
-const HEADING_FONT_SCALE = 1.5;
+// Headings are already large; past these scales single words no longer fit.
+const MAX_FONT_SCALES = {
+  display: 1.5,
+  headlineLarge: 1.5,
+  headlineMedium: 1.6,
+};
 
 /** `variant` is a key of `typography`; `color` is a key of the palette. */
 export function Text({
@@ -16,15 +20,12 @@ export function Text({
   ...props
 }) {
   const { colors } = useTheme();
-  const textStyle = typography[variant];
   return (
     <NativeText
       accessibilityLiveRegion={liveRegion}
-      maxFontSizeMultiplier={
-        textStyle.fontSize > 30 ? HEADING_FONT_SCALE : undefined
-      }
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[
-        textStyle,
+        typography[variant],
         { color: colors[color] },
         isCentered && styles.centered,
         style,

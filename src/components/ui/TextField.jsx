@@ -105,7 +105,9 @@ const useStyles = createThemedStyles(colors => {
     input: {
       flex: 1,
       minWidth: 0,
-      minHeight: sizes.touchTarget - 4,
+      // The input overlaps the frame's border, to be a full touch target.
+      minHeight: sizes.touchTarget,
+      marginVertical: -2,
       padding: 0,
       fontFamily: fonts.regular,
       fontSize: 15,

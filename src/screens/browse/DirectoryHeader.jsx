@@ -64,7 +64,7 @@ export function DirectoryHeader({
 }) {
   const { container, title, snapshot, firstPage, sections, section } = content;
   const { totalCount, slotCount } = snapshot;
-  const { pageMargin, contentWidth } = useLayout();
+  const { pageMargin, contentWidth, isLargeText } = useLayout();
   const sourceName = useSelector(state => selectSourceName(state, container));
   const isTopLevel = Boolean(section) || isSourceRoot(container);
   const isUnavailable = !firstPage && snapshot.error !== null && !section;
@@ -79,6 +79,15 @@ export function DirectoryHeader({
   const canPlay = isBrowsing && (firstPage ? slotCount > 0 : !snapshot.error);
   const isWide = contentWidth >= MIN_WIDTH_FOR_ONE_ROW;
   const showActions = () => onShowActions(container);
+  const searchLabel =
+    container.sourceType === 'phone'
+      ? 'Search this phone'
+      : `Search ${sourceName}`;
+  const count = (
+    <Text variant="caption" color="textSecondary">
+      {describeCount(firstPage, totalCount)}
+    </Text>
+  );
 
   return (
     <View
@@ -98,9 +107,7 @@ export function DirectoryHeader({
         trailing={
           canPlay && (
             <View style={styles.trailing}>
-              <Text variant="caption" color="textSecondary">
-                {describeCount(firstPage, totalCount)}
-              </Text>
+              {!isLargeText && count}
               {isTopLevel && (
                 <IconButton
                   icon={Ellipsis}
@@ -113,11 +120,12 @@ export function DirectoryHeader({
           )
         }
       />
+      {canPlay && isLargeText && count}
       {(hasSearchField || section) && (
         <View style={[styles.controls, isWide && styles.controlRow]}>
           {hasSearchField && (
             <SearchField
-              label={canSearch ? `Search ${sourceName}` : `Filter ${title}`}
+              label={canSearch ? searchLabel : `Filter ${title}`}
               value={query}
               maxLength={MAX_QUERY_LENGTH}
               onChangeText={onChangeQuery}

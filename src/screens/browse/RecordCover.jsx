@@ -12,9 +12,12 @@ const HIGHLIGHT_COLOR = '#FFFFFF';
 const SHEEN_PATH =
   'M50 50 84 15A49 49 0 0 1 96 33ZM50 50 96 67A49 49 0 0 1 88 81Z';
 
-/** An album cover with its record sliding out to the right. */
+/** An album cover with its record sliding out to the right; a CD has none. */
 export function RecordCover({ album }) {
   const { colors } = useTheme();
+  if (album.sourceType === 'cd') {
+    return <MediaArtwork object={album} size={DETAIL_COVER_SIZE} />;
+  }
   return (
     <View aria-hidden style={styles.frame}>
       <Svg

@@ -74,7 +74,7 @@ export function ServersScreen({ navigation }) {
           eyebrow={
             isScanning && onlineCount === 0
               ? 'Looking for servers'
-              : `${formatNumber(onlineCount)} on your network`
+              : `${onlineCount === 0 ? 'None' : formatNumber(onlineCount)} on your network`
           }
           title="Servers"
           trailing={

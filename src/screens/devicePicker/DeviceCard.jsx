@@ -26,7 +26,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { radii } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
 
-// The most telling first, because a card has room for three.
+// The most telling first, because a card has room for two or three.
 const CAPABILITY_BADGES = [
   { capability: 'serverTools', icon: HardDrive, label: 'server tools' },
   { capability: 'volume', icon: Volume2, label: 'volume' },
@@ -41,17 +41,17 @@ const CAPABILITY_BADGES = [
     label: 'streaming',
   },
 ];
-const MAX_BADGE_COUNT = 3;
 const MAX_DRAWING_WIDTH = 122;
 
 export function DeviceCard({ device, onPress }) {
   const styles = useStyles();
-  const { contentWidth, isLargeText } = useLayout();
+  const { contentWidth, isLargeText, isNarrow } = useLayout();
   const isActive = useSelector(selectActiveDeviceId) === device.id;
   const powerState = describePowerState(
     useSelector(state => selectDeviceStatus(state, device.id)),
   );
   const classLabel = getModelClassLabel(device.modelClass);
+  const badgeCount = isNarrow ? 2 : 3;
   const badges = CAPABILITY_BADGES.filter(({ capability }) =>
     hasCapability(device, capability),
   );
@@ -92,7 +92,7 @@ export function DeviceCard({ device, onPress }) {
           <Text variant="caption" color="textSecondary" style={styles.fill}>
             {powerState.label}
           </Text>
-          {badges.slice(0, MAX_BADGE_COUNT).map(({ capability, icon }) => (
+          {badges.slice(0, badgeCount).map(({ capability, icon }) => (
             <Icon
               key={capability}
               icon={icon}

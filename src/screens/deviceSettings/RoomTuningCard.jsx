@@ -9,6 +9,7 @@ import {
   cancelRoomMeasurement,
   startRoomMeasurement,
 } from '../../devices/roomTuningThunks';
+import { useLayout } from '../../hooks/useLayout';
 import { RoomModeTiles } from './RoomModeTiles';
 
 function getSubtitle({ mode, measurement, isInStandby }) {
@@ -34,10 +35,11 @@ export function RoomTuningCard({ roomTuning, isInStandby, isDisabled }) {
   const dispatch = useDispatch();
   const { mode, hasMeasurement, measurement } = roomTuning ?? {};
   const isMeasuring = measurement?.status === 'measuring';
+  const { isLargeText } = useLayout();
   const isLocked = isDisabled || isInStandby || roomTuning === null;
   return (
     <Card style={styles.card}>
-      <View style={styles.header}>
+      <View style={[styles.header, !isLargeText && styles.headerRow]}>
         <View style={styles.titles}>
           <Text role="heading" variant="titleMedium">
             Room tuning
@@ -93,13 +95,9 @@ export function RoomTuningCard({ roomTuning, isInStandby, isDisabled }) {
 
 const styles = StyleSheet.create({
   card: { padding: 12, gap: 10 },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
-    paddingLeft: 4,
-  },
-  titles: { flex: 1 },
+  header: { gap: 8, paddingLeft: 4 },
+  headerRow: { flexDirection: 'row', alignItems: 'center' },
+  titles: { flexGrow: 1, flexShrink: 1 },
   button: { paddingHorizontal: 16 },
   notice: { gap: 8, paddingHorizontal: 4 },
 });

@@ -24,7 +24,7 @@ const MAX_DRAWING_WIDTH = 360;
 
 export function ActiveDeviceCard({ device }) {
   const dispatch = useDispatch();
-  const { contentWidth } = useLayout();
+  const { contentWidth, isShort } = useLayout();
   const status = useSelector(selectActiveDeviceStatus);
   const volume = useSelector(selectVolume);
   const isConnected = status.connection === 'connected';
@@ -56,14 +56,16 @@ export function ActiveDeviceCard({ device }) {
           />
         )}
       </View>
-      <View style={styles.drawing}>
-        <DeviceDrawing
-          modelClass={device.modelClass}
-          width={Math.min(MAX_DRAWING_WIDTH, contentWidth - 2 * CARD_INSET)}
-          volumeLevel={volume.deviceId === device.id ? volume.level : null}
-          color={isOn ? 'textPrimary' : 'outline'}
-        />
-      </View>
+      {!isShort && (
+        <View style={styles.drawing}>
+          <DeviceDrawing
+            modelClass={device.modelClass}
+            width={Math.min(MAX_DRAWING_WIDTH, contentWidth - 2 * CARD_INSET)}
+            volumeLevel={volume.deviceId === device.id ? volume.level : null}
+            color={isOn ? 'textPrimary' : 'outline'}
+          />
+        </View>
+      )}
       <VolumeControl />
     </Card>
   );

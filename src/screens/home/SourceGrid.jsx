@@ -26,7 +26,8 @@ function useGrid(sourceCount) {
   const gapWidth = (columnCount - 1) * TILE_GAP;
   return {
     maxTileCount: columnCount * COLLAPSED_ROW_COUNT,
-    tileWidth: Math.floor((contentWidth - gapWidth) / columnCount),
+    // Half a point of slack stops rounding from wrapping the last tile.
+    tileWidth: (contentWidth - gapWidth - 0.5) / columnCount,
   };
 }
 

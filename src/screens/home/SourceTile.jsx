@@ -40,9 +40,8 @@ const useStyles = createThemedStyles(colors => ({
   tile: {
     minHeight: 72,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: 6,
-    paddingVertical: 8,
+    paddingVertical: 12,
     paddingHorizontal: 4,
     borderRadius: radii.tile,
     borderWidth: 1,

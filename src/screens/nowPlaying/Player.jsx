@@ -14,7 +14,6 @@ import { PlayerCover } from './PlayerCover';
 import { PlayerHeader } from './PlayerHeader';
 
 const PLAYER_MARGIN = 30;
-const NARROW_WIDTH = 360;
 const MAX_SIDE_BY_SIDE_WIDTH = 1040;
 const MIN_SPACIOUS_SIZE = 600;
 const SIDE_BY_SIDE_TEXT_OFFSET = 0.52;
@@ -22,7 +21,7 @@ const SIDE_BY_SIDE_TEXT_OFFSET = 0.52;
 /** The body of Now Playing, as a screen and as the tablet's pane. */
 export function Player({ leadingButton, hasBanners = true, onOpenView }) {
   const styles = useStyles();
-  const { topInset, bottomInset, stackWidth, sidePadding } = useLayout();
+  const { topInset, bottomInset, isNarrow, sidePadding } = useLayout();
   const { width, height, onLayout } = useMeasuredSize();
   const controlsSize = useMeasuredSize();
   const track = useSelector(selectNowPlayingTrack);
@@ -31,6 +30,17 @@ export function Player({ leadingButton, hasBanners = true, onOpenView }) {
   const controlsOffset = Math.max(
     0.2,
     1 - (controlsSize.height + bottomInset) / (height || Infinity),
+  );
+  // On a landscape phone the controls need the whole height.
+  const isHeaderAboveCover = isSideBySide && !isSpacious;
+
+  const header = (
+    <>
+      <PlayerHeader leadingButton={leadingButton} track={track} />
+      {hasBanners && <ConnectionBanner style={styles.banner} />}
+      <SuspendedQueueBanner style={styles.banner} />
+      <PhonePlaybackBanner style={styles.banner} />
+    </>
   );
 
   return (
@@ -45,32 +55,31 @@ export function Player({ leadingButton, hasBanners = true, onOpenView }) {
           alwaysBounceVertical={false}
           contentContainerStyle={[
             styles.content,
-            isSideBySide && styles.sideBySide,
-            stackWidth < NARROW_WIDTH && styles.narrowContent,
+            isSideBySide && styles.wideContent,
+            isNarrow && styles.narrowContent,
             { paddingBottom: bottomInset + 6 },
           ]}
         >
-          <View
-            style={[
-              track && styles.growing,
-              isSideBySide && styles.coverColumn,
-            ]}
-          >
-            <PlayerHeader leadingButton={leadingButton} track={track} />
-            {hasBanners && <ConnectionBanner style={styles.banner} />}
-            <SuspendedQueueBanner style={styles.banner} />
-            <PhonePlaybackBanner style={styles.banner} />
-            {track && <PlayerCover track={track} />}
-          </View>
-          <View
-            onLayout={controlsSize.onLayout}
-            style={[
-              !track && styles.growing,
-              isSideBySide && styles.controlsColumn,
-              isSpacious && styles.spaciousControls,
-            ]}
-          >
-            <PlayerControls track={track} onOpenView={onOpenView} />
+          {!isHeaderAboveCover && header}
+          <View style={[styles.growing, isSideBySide && styles.columns]}>
+            {track && (
+              <View
+                style={[styles.growing, isSideBySide && styles.coverColumn]}
+              >
+                {isHeaderAboveCover && header}
+                <PlayerCover track={track} />
+              </View>
+            )}
+            <View
+              onLayout={controlsSize.onLayout}
+              style={[
+                !track && styles.growing,
+                isSideBySide && styles.controlsColumn,
+                isSpacious && styles.spaciousControls,
+              ]}
+            >
+              <PlayerControls track={track} onOpenView={onOpenView} />
+            </View>
           </View>
         </ScrollView>
       </View>
@@ -88,11 +97,8 @@ const useStyles = createThemedStyles(colors => ({
     alignSelf: 'center',
     paddingHorizontal: PLAYER_MARGIN,
   },
-  sideBySide: {
-    maxWidth: MAX_SIDE_BY_SIDE_WIDTH,
-    flexDirection: 'row',
-    gap: 48,
-  },
+  wideContent: { maxWidth: MAX_SIDE_BY_SIDE_WIDTH },
+  columns: { flexDirection: 'row', gap: 48 },
   narrowContent: { paddingHorizontal: 18 },
   banner: { marginBottom: 12 },
   growing: { flexGrow: 1 },

@@ -27,7 +27,7 @@ export function TrackDetails({ track }) {
   const { work, part } = splitWorkTitle(track.title);
   const composer = track.composer !== track.artist && track.composer;
   const context = joinDetails(composer, work);
-  const credits = joinDetails(track.artist, track.album);
+  const credits = joinDetails(track.artist, !work && track.album);
   return (
     <View style={styles.details}>
       {context ? (

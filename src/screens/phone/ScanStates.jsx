@@ -1,4 +1,5 @@
 import ListMusic from 'lucide-react-native/icons/list-music';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
@@ -27,6 +28,7 @@ export function ScanFailedState() {
       message="Something went wrong while looking through this phone’s files."
       action={{
         label: 'Retry',
+        icon: RefreshCw,
         onPress: () => dispatch(refreshPhoneLibrary()),
       }}
     />

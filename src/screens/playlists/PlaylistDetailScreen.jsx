@@ -128,7 +128,7 @@ function EntriesPlaceholder({ status, onRetry, onBrowse }) {
       icon={TriangleAlert}
       title="Can’t read these tracks"
       message="The playlist hasn’t been changed."
-      action={{ label: 'Try again', onPress: onRetry }}
+      action={{ label: 'Retry', onPress: onRetry }}
       style={style}
     />
   ) : (

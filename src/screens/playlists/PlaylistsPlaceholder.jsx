@@ -83,7 +83,7 @@ function UnreadableState() {
         title="Can’t read your playlists"
         message="Their file couldn’t be opened, and Faceplate has left it as it is. Try again, or start afresh and restore a backup."
         action={{
-          label: 'Try again',
+          label: 'Retry',
           onPress: () => dispatch(loadPlaylists()),
         }}
         secondaryAction={{

@@ -37,7 +37,7 @@ function EmptyQueue() {
         message="Play an album or a playlist, or choose Add to queue on any track."
         action={
           hasActiveDevice && {
-            label: 'Choose music',
+            label: 'Find music',
             onPress: () => navigation.navigate('Home', {}, { pop: true }),
           }
         }

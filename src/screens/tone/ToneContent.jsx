@@ -115,6 +115,7 @@ export function ToneContent() {
           />
         ))}
       </View>
+      <View style={styles.spacer} />
       {lockReason === 'bluetooth' ? (
         <ButtonRow>
           {resetButton}
@@ -141,7 +142,6 @@ const styles = StyleSheet.create({
   faders: {
     flexDirection: 'row',
     marginTop: 10,
-    marginBottom: 'auto',
     paddingBottom: 10,
     paddingHorizontal: 17,
   },
@@ -154,5 +154,7 @@ const styles = StyleSheet.create({
   },
   scaleLabels: { justifyContent: 'space-between', alignItems: 'flex-end' },
   scaleLabel: { height: FADER_THUMB_SIZE, justifyContent: 'center' },
+  // Takes the free height, up to a limit that keeps Reset near the faders.
+  spacer: { flexGrow: 1, maxHeight: 40, marginTop: -12 },
   reset: { alignItems: 'center' },
 });

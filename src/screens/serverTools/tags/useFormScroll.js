@@ -29,6 +29,7 @@ export function useFormScroll() {
     const isInLastRow = isNumericTag(tagName);
     scrollRef.current?.scrollTo({
       y: isInLastRow ? fieldsBottomRef.current - LAST_ROW_HEIGHT : 0,
+      animated: false,
     });
   }, [target]);
 
