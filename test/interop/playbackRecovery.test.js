@@ -1,7 +1,5 @@
 import fs from 'fs';
 import path from 'path';
-import { setTimeout as sleep } from 'timers/promises';
-import { createNodePlatform } from '../../dev/node/createNodePlatform';
 import { selectActiveDevicePreferences } from '../../src/devices/deviceSelectors';
 import { addDeviceByUrl } from '../../src/devices/discoveryThunks';
 import { collectContainerTracks } from '../../src/library/collectContainerTracks';
@@ -16,10 +14,24 @@ import {
 } from '../../src/playback/playbackThunks';
 import { playTracks, playTracksNext } from '../../src/playback/queueThunks';
 import { setUpTestNetwork } from './support/setUpTestNetwork';
-import { findContainer, startApp } from './support/startApp';
+import {
+  createTestPlatform,
+  findContainer,
+  startApp,
+} from './support/startApp';
 import { waitUntil } from './support/waitUntil';
 
-const DURATIONS_SEC = { A: 4, B: 4, C: 4, Short: 2, Long: 30, Damaged: 4 };
+// Medium leaves a slow machine time to act before the track changes.
+const DURATIONS_SEC = {
+  A: 4,
+  B: 4,
+  C: 4,
+  Short: 2,
+  Medium: 8,
+  Long: 30,
+  Damaged: 4,
+};
+const PLAYBACK_TIMEOUT_MS = 60000;
 
 const network = setUpTestNetwork({
   programs: ['minidlna', 'gmediarender', 'rygel'],
@@ -49,11 +61,13 @@ describe.each([
   const waitForTitle = (title, renderer = getRenderer()) =>
     waitUntil(() => renderer.getPlayedTitles().includes(title), {
       description: `"${title}" to be audible`,
-      timeoutMs: 60000,
+      timeoutMs: PLAYBACK_TIMEOUT_MS,
     });
 
   const waitForStop = store =>
-    waitUntil(() => selectPlaybackStatus(store.getState()) === 'stopped');
+    waitUntil(() => selectPlaybackStatus(store.getState()) === 'stopped', {
+      timeoutMs: PLAYBACK_TIMEOUT_MS,
+    });
 
   beforeEach(async () => {
     for (const renderer of [network.gmediarender, network.rygel]) {
@@ -84,13 +98,13 @@ describe.each([
   });
 
   test('plays a track that was added as the next one', async () => {
-    const { store, findTrack } = await startPlayback(['A', 'C']);
+    const { store, findTrack } = await startPlayback(['Medium', 'C']);
     await waitUntil(async () => (await getRenderer().getState()).nextUri);
 
     store.dispatch(playTracksNext({ tracks: [findTrack('B')] }));
     await waitForStop(store);
 
-    expect(getRenderer().getPlayedTitles()).toEqual(['A', 'B', 'C']);
+    expect(getRenderer().getPlayedTitles()).toEqual(['Medium', 'B', 'C']);
   });
 
   test('survives a burst of skips', async () => {
@@ -132,8 +146,8 @@ describe.each([
   });
 
   test('finds the playing track after the app restarts', async () => {
-    const platform = createNodePlatform({ localAddress: network.address });
-    const { store } = await startPlayback(['A', 'Long', 'B'], platform);
+    const platform = createTestPlatform();
+    const { store } = await startPlayback(['Medium', 'Long', 'B'], platform);
     await waitUntil(async () => (await getRenderer().getState()).nextUri);
     await store.stop();
     await waitForTitle('Long');
@@ -146,7 +160,7 @@ describe.each([
     expect(selectCurrentEntry(restartedStore.getState()).track.title).toBe(
       'Long',
     );
-    expect(getRenderer().getPlayedTitles()).toEqual(['A', 'Long']);
+    expect(getRenderer().getPlayedTitles()).toEqual(['Medium', 'Long']);
   });
 
   test('moves the queue to the other renderer at the same position', async () => {
@@ -155,7 +169,9 @@ describe.each([
     await store.dispatch(addDeviceByUrl(otherRenderer.descriptionUrl));
     await waitForTitle('Long');
     await store.dispatch(seekTo(22));
-    await sleep(1000);
+    await waitUntil(
+      async () => (await getRenderer().getState()).positionSec >= 22,
+    );
 
     await store.dispatch(moveQueueToDevice(otherRenderer.udn));
     await waitForTitle('B', otherRenderer);

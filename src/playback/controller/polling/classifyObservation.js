@@ -29,6 +29,8 @@ import { classifyStop } from './classifyStop';
  * @property {boolean} [hasMissedUpcoming] It stopped instead of advancing.
  */
 
+// A device may announce a track over a second early, and the clock may lag by one.
+const MAX_ADVANCE_LEAD_SEC = 3;
 const OVERRUN_SEC = 3;
 const ESTIMATED_OVERRUN_SEC = 10;
 const CONFIRMATION_TIMEOUT_MS = 6000;
@@ -67,7 +69,7 @@ function classifyOtherTrack(session, observation, items) {
     const isEarly =
       item.deviceEntryId === null &&
       session.reportedDurationSec !== null &&
-      !isNearEnd(session, atMs);
+      getOvershootSec(session, atMs) < -MAX_ADVANCE_LEAD_SEC;
     const isTakenOver = isEarly || hasForeignNextUri(observation, items);
     return isTakenOver ? { type: 'takenOver' } : { type: 'advanced', item };
   }
