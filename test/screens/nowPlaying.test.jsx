@@ -99,3 +99,12 @@ test('a tablet shows the player in a pane in place of the mini player', async ()
   expect(screen.getByRole('heading', { name: 'First' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Now playing/ })).toBeNull();
 });
+
+test('a tablet opens the menu from a screen other than Home', async () => {
+  const { navigate } = await renderAppPlayingAlbum({
+    window: { width: 1180, height: 820 },
+  });
+  await navigate('About');
+  await tap('Menu', 'Playlists');
+  expect(screen.getByText('No playlists yet')).toBeOnTheScreen();
+});

@@ -45,6 +45,12 @@ test('Clear shows the empty state', async () => {
   expect(screen.getByText('The queue is empty')).toBeOnTheScreen();
 });
 
+test('the empty queue leads to Home', async () => {
+  await openQueue();
+  await tap('Clear', 'Find music');
+  expect(screen.getByRole('heading', { name: 'Sources' })).toBeOnTheScreen();
+});
+
 test('Undo after Clear plays the queue again', async () => {
   const { renderer } = await openQueue();
   await tap('Clear', 'Undo');
