@@ -71,7 +71,7 @@
 
 export const ROOT_OBJECT_ID = '0';
 
-export function buildMediaObjectId(sourceType, serverId, objectId) {
+function buildMediaObjectId(sourceType, serverId, objectId) {
   return `${sourceType}:${serverId}:${objectId}`;
 }
 

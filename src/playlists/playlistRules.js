@@ -6,7 +6,7 @@ export const MAX_TRACK_COUNT = 20000;
 export const UNSAVABLE_SOURCE_TEXT = 'USB and CD tracks can’t go in playlists.';
 
 /** Returns the user's sentence for why `object` cannot be saved, or null. */
-export function getExclusionReason(object) {
+function getExclusionReason(object) {
   if (object.sourceType === 'usb' || object.sourceType === 'cd') {
     return UNSAVABLE_SOURCE_TEXT;
   }
@@ -45,7 +45,7 @@ export function normalizeName(name) {
 }
 
 /** Counts code points, so that an emoji is one character. */
-export function countNameCharacters(name) {
+function countNameCharacters(name) {
   return Array.from(normalizeName(name)).length;
 }
 

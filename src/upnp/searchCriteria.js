@@ -1,5 +1,5 @@
 /** Returns `text` as a quoted string of the ContentDirectory search grammar. */
-export function quoteSearchValue(text) {
+function quoteSearchValue(text) {
   return `"${text.replace(/[\\"]/g, '\\$&')}"`;
 }
 

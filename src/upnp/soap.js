@@ -19,7 +19,7 @@ function formatArgument([name, value]) {
   return `<${name}>${escapeXml(text)}</${name}>`;
 }
 
-export function buildActionRequest(serviceType, actionName, args) {
+function buildActionRequest(serviceType, actionName, args) {
   return (
     '<?xml version="1.0" encoding="utf-8"?>' +
     '<s:Envelope xmlns:s="http://schemas.xmlsoap.org/soap/envelope/" s:encodingStyle="http://schemas.xmlsoap.org/soap/encoding/">' +

@@ -21,7 +21,7 @@ function listAlbumFiles({ tags, cover, tracks, ...audioFormat }) {
 }
 
 /** Returns the contents of the demo phone's music files, by path. */
-export function buildDemoMusicFiles() {
+function buildDemoMusicFiles() {
   return Object.fromEntries([
     ...DEMO_PHONE_ALBUMS.flatMap(listAlbumFiles),
     [

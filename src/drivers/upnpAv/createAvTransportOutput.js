@@ -6,7 +6,7 @@ import { selectResource } from '../selectResource';
 import { subscribeToVariables } from '../subscribeToVariables';
 import { parsePositionInfo, parseTransportInfo } from './transportStatus';
 
-export const STATUS_TIMEOUT_MS = 3000;
+const STATUS_TIMEOUT_MS = 3000;
 const STATUS_POLL_INTERVAL_MS = 50;
 const TRANSITION_UNAVAILABLE_FAULT = 701;
 const TRANSPORT_LOCKED_FAULT = 705;

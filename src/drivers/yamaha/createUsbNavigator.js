@@ -4,7 +4,7 @@ import { prepareInputChange } from './createInputControl';
 
 export const LIST_PAGE_SIZE = 8;
 // The device can take this long to list a directory, and blocks meanwhile.
-export const LIST_TIMEOUT_MS = 30000;
+const LIST_TIMEOUT_MS = 30000;
 const MAX_MENU_LAYER = 32;
 const LAYER_RETRY_COUNT = 10;
 const LAYER_RETRY_DELAY_MS = 200;

@@ -54,7 +54,6 @@ export const {
 export const phoneLibraryReducer = phoneLibrarySlice.reducer;
 
 export const selectPhoneScanProgress = state => state.phoneLibrary.scanProgress;
-export const selectPhoneTrackCount = state => state.phoneLibrary.trackCount;
 export const selectCanAddMusicFiles = state => state.phoneLibrary.canAddFiles;
 export const selectIsAddingMusicFiles = state =>
   state.phoneLibrary.isAddingFiles;

@@ -1,7 +1,7 @@
 import { UpnpFault } from '../upnp/soap';
 import { createUpnpService } from '../upnp/upnpService';
 
-export const FAULTS = {
+const FAULTS = {
   invalidValue: 600,
   busy: 801,
   noMedia: 802,

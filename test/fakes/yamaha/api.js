@@ -1,6 +1,6 @@
 export const API_PATH = '/YamahaExtendedControl/v1/';
 
-export const RESPONSE_CODES = {
+const RESPONSE_CODES = {
   internalError: 2,
   unsupportedRequest: 3,
   invalidParameter: 4,

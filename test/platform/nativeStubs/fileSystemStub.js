@@ -14,7 +14,7 @@ function getBytes(path) {
 }
 
 /** Combines the strictest behaviour of ReactNativeFsModule.kt and ReactNativeFs.mm. */
-export const nativeFileSystem = installNativeModule('ReactNativeFs', {
+installNativeModule('ReactNativeFs', {
   getConstants: () => ({
     CachesDirectoryPath: '/app/Caches',
     DocumentDirectoryPath: '/app/Documents',

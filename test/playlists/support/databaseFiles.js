@@ -22,7 +22,7 @@ export const openRepository = filePath =>
   createPlaylistRepository(createNodeDatabase({ filePath }));
 
 /** Runs `callback` on a second connection, which bypasses the app's code. */
-export function withConnection(filePath, callback) {
+function withConnection(filePath, callback) {
   const connection = new SqliteDatabase(filePath);
   try {
     return callback(connection);

@@ -17,7 +17,7 @@ export const DISC_TRACKS = createAlbumTracks(['Pavane', 'Galliard', 'Round'], {
   artist: 'Ensemble Aubrel',
   year: 2009,
 });
-export const BACKUP_SOURCE = {
+const BACKUP_SOURCE = {
   id: 'backup-1',
   type: 'backup',
   name: 'Weekly backup',
