@@ -2,7 +2,7 @@ import { assertNotAborted } from '../libraryErrors';
 import { MAX_CONTAINER_OBJECT_COUNT } from '../libraryLimits';
 import { getRangeEnd, readNextRange } from './readRange';
 
-const BULK_RANGE_SIZE = 200;
+const MAX_RANGE_SIZE = 200;
 
 /**
  * Awaits `onRange(range)` for `firstRange` and for each later range of
@@ -21,8 +21,10 @@ export async function forEachRange(
     getRangeEnd(range) < MAX_CONTAINER_OBJECT_COUNT
   ) {
     assertNotAborted(signal);
+    // Ranges start small: parsing a large one would delay the first Play.
+    const readCount = getRangeEnd(range) - firstRange.startingIndex;
     range = await readNextRange(source, container, range, {
-      count: BULK_RANGE_SIZE,
+      count: Math.min(readCount, MAX_RANGE_SIZE),
       signal,
     });
   }
