@@ -178,7 +178,7 @@ test('cuts off an outdated preload that could not be replaced', async () => {
   renumberTracks(server);
   await advanceSeconds(62);
 
-  expect(renderer.getState().title).toBe('B');
+  expect(renderer.getState().uri).toBe(server.getTrack('B').uri);
 });
 
 test('starts no music when a lookup ends long after the tap', async () => {
