@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { MiniPlayer } from '../player/MiniPlayer';
 import { ConnectionBanner } from './ConnectionBanner';
@@ -56,7 +56,14 @@ export function Screen({
           </>
         }
       />
-      {!isBlocked && (banner === undefined ? connectionBanner : banner)}
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        scrollsToTop={false}
+        style={styles.bannerArea}
+      >
+        {!isBlocked && (banner === undefined ? connectionBanner : banner)}
+      </ScrollView>
     </>
   );
 
@@ -73,5 +80,7 @@ export function Screen({
 }
 
 const styles = StyleSheet.create({
+  // At large text sizes a banner scrolls, so that the page stays usable.
+  bannerArea: { flexGrow: 0, flexShrink: 0, maxHeight: '30%' },
   banner: { marginTop: 12 },
 });

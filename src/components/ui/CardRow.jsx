@@ -1,5 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
+import { joinDetails } from '../../lib/formatting';
 import { Icon } from './Icon';
 import { PressableRow } from './PressableRow';
 import { RowLabel } from './RowLabel';
@@ -19,15 +21,19 @@ export function CardRow({
   isDisabled = false,
   ...props
 }) {
+  // Large text leaves no room for the value beside the label.
+  const isValueBelow = useLayout().isLargeText;
   const content = (
     <>
       {icon && <Icon icon={icon} color={isDisabled ? 'outline' : 'accent'} />}
       <RowLabel
         label={label}
-        description={description}
+        description={
+          isValueBelow ? joinDetails(value, description) : description
+        }
         color={isDisabled ? 'textDisabled' : 'textPrimary'}
       />
-      {value ? (
+      {value && !isValueBelow ? (
         <Text color="textSecondary" numberOfLines={2} style={styles.value}>
           {value}
         </Text>

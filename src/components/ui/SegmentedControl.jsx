@@ -1,4 +1,5 @@
 import { Pressable, View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
 import { radii, sizes } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
 import { Text } from './Text';
@@ -12,6 +13,7 @@ export function SegmentedControl({
   style,
 }) {
   const styles = useStyles();
+  const hasTwoColumns = useLayout().isLargeText && options.length > 3;
   return (
     <View role="tablist" style={[styles.control, style]}>
       {options.map(option => {
@@ -23,7 +25,7 @@ export function SegmentedControl({
             aria-selected={isSelected}
             disabled={isDisabled}
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, hasTwoColumns && styles.halfWidth]}
           >
             {({ pressed }) => (
               <View
@@ -65,6 +67,7 @@ const useStyles = createThemedStyles(colors => ({
     paddingVertical: 5,
     paddingHorizontal: 4,
   },
+  halfWidth: { minWidth: '45%' },
   capsule: {
     flexGrow: 1,
     justifyContent: 'center',
