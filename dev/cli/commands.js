@@ -7,6 +7,9 @@ import { activateDevice } from '../../src/devices/deviceThunks';
 import { addDeviceByUrl } from '../../src/devices/discoveryThunks';
 import { setVolume } from '../../src/devices/volumeThunks';
 import { createContainer } from '../../src/lib/mediaObjects';
+import { MAX_CONTAINER_OBJECT_COUNT } from '../../src/library/libraryLimits';
+import { readAllRanges } from '../../src/library/paging/readAllRanges';
+import { getRangeObjects } from '../../src/library/paging/readRange';
 import { selectVisibleMessage } from '../../src/messages/messagesSlice';
 import { playContainer } from './playContainer';
 import { findLocalAddress, runWithStore } from './runWithStore';
@@ -87,9 +90,15 @@ async function browseContainer(printRecord, serverUrl, objectId) {
     await findLocalAddress(serverUrl),
     async ({ upnpClient }) => {
       const server = await findDescription(upnpClient, serverUrl, 'server');
-      await upnpClient.browseAllPages(server, { objectId }, page =>
-        page.objects.forEach(printRecord),
+      const { isTruncated } = await readAllRanges(
+        range => upnpClient.browse(server, { objectId, ...range }),
+        { onRange: range => getRangeObjects(range).forEach(printRecord) },
       );
+      if (isTruncated) {
+        throw new Error(
+          `objectId=${objectId} exceeds MAX_CONTAINER_OBJECT_COUNT=${MAX_CONTAINER_OBJECT_COUNT}`,
+        );
+      }
     },
   );
 }

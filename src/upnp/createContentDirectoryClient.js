@@ -3,7 +3,6 @@ import { cacheByService } from './cacheByService';
 import { parseDidl } from './didl/parseDidl';
 import { ignoreRejection, UpnpInvalidResponseError } from './errors';
 import { MAX_XML_DEPTH } from './limits';
-import { readAllPages } from './readAllPages';
 import { hasCapability } from './searchCriteria';
 import { parseCommaSeparatedList, parseInteger, parseText } from './values';
 
@@ -157,11 +156,6 @@ export function createContentDirectoryClient(invokeAction) {
     return requestPage(description, 'Search', args, options);
   }
 
-  function browseAllPages(description, options, onPage) {
-    const fetchPage = range => browse(description, { ...options, ...range });
-    return readAllPages(fetchPage, options, onPage);
-  }
-
   /** Resolves to the object, or null. Most servers fault on an unknown ID. */
   async function getObject(description, objectId, options) {
     const args = { ObjectID: objectId, BrowseFlag: 'BrowseMetadata' };
@@ -185,7 +179,6 @@ export function createContentDirectoryClient(invokeAction) {
 
   return {
     browse,
-    browseAllPages,
     search,
     getObject,
     getSearchCapabilities,

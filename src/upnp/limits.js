@@ -1,4 +1,3 @@
 export const REQUEST_TIMEOUT_MS = 5000;
 export const MAX_RESPONSE_BYTES = 16 * 1024 * 1024;
 export const MAX_XML_DEPTH = 64;
-export const MAX_CONTAINER_OBJECT_COUNT = 200000;

@@ -1,5 +1,5 @@
 import { orderAlbumTracks } from './albumOrder';
-import { getRangeTracks, readNextRange, readRange } from './readRange';
+import { getRangeTracks, readRange } from './readRange';
 import { orderByScannedDiscs } from './scannedDiscs';
 
 /** A larger album, such as "Unknown Album", is paged in the source's order. */
@@ -30,7 +30,9 @@ export async function completeAlbum(source, album, firstRange, { signal }) {
   }
   let { slots } = firstRange;
   if (!firstRange.isLast) {
-    const remainder = await readNextRange(source, album, firstRange, {
+    const remainder = await readRange(source, album, {
+      startingIndex: slots.length,
+      earlierRanges: [firstRange],
       count: MAX_ALBUM_TRACK_COUNT - slots.length + 1,
       signal,
     });

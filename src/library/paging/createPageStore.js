@@ -12,7 +12,7 @@ const MAX_CHECK_INTERVAL_MS = 30000;
 
 /**
  * Loads containers in pages of PAGE_SIZE children and caches them by size.
- * A page is a Range (see readRange.js) with the `revision` of its source. The
+ * A page is a Range (see collectRange.js) with the `revision` of its source. The
  * first page of an album holds the whole album in play order.
  */
 export function createPageStore({
@@ -49,8 +49,8 @@ export function createPageStore({
     const range = await readRange(source, container, {
       startingIndex: pageIndex * PAGE_SIZE,
       count: PAGE_SIZE,
-      earlierResponseKeys: earlierPageIndexes.flatMap(
-        index => getCachedPage(container, index)?.responseKeys ?? [],
+      earlierRanges: earlierPageIndexes.flatMap(
+        index => getCachedPage(container, index) ?? [],
       ),
       signal,
     });

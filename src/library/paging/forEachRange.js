@@ -1,31 +1,29 @@
-import { assertNotAborted } from '../libraryErrors';
-import { MAX_CONTAINER_OBJECT_COUNT } from '../libraryLimits';
-import { getRangeEnd, readNextRange } from './readRange';
+import { readAllRanges } from './readAllRanges';
+import { createPageFetcher } from './readRange';
 
-const MAX_RANGE_SIZE = 200;
+const listUpdateIds = range => range.responses.map(({ updateId }) => updateId);
 
 /**
- * Awaits `onRange(range)` for `firstRange` and for each later range of
- * `container`, until it returns false. The later ranges bypass the page cache,
- * which keeps the pages that the user has seen.
+ * Runs readAllRanges on `container` from `firstRange`. The later ranges bypass
+ * the page cache, which keeps the pages that the user has seen. Rejects with
+ * code 'notFound' if a rebuild gives the object ID to another container meanwhile.
  */
-export async function forEachRange(
+export function forEachRange(
   source,
   container,
   { firstRange, signal, onRange },
 ) {
-  let range = firstRange;
-  while (
-    (await onRange(range)) !== false &&
-    !range.isLast &&
-    getRangeEnd(range) < MAX_CONTAINER_OBJECT_COUNT
-  ) {
-    assertNotAborted(signal);
-    // Ranges start small: parsing a large one would delay the first Play.
-    const readCount = getRangeEnd(range) - firstRange.startingIndex;
-    range = await readNextRange(source, container, range, {
-      count: Math.min(readCount, MAX_RANGE_SIZE),
-      signal,
-    });
-  }
+  const verifiedUpdateIds = new Set(listUpdateIds(firstRange));
+  return readAllRanges(createPageFetcher(source, container, { signal }), {
+    firstRange,
+    signal,
+    async onRange(range) {
+      const updateIds = listUpdateIds(range);
+      if (updateIds.some(updateId => !verifiedUpdateIds.has(updateId))) {
+        await source.verifyContainer(container);
+        updateIds.forEach(updateId => verifiedUpdateIds.add(updateId));
+      }
+      return onRange(range);
+    },
+  });
 }

@@ -1,8 +1,9 @@
 import { ROOT_OBJECT_ID } from '../../lib/mediaObjects';
 import { ignoreRejection } from '../../upnp/errors';
-import { readAllPages } from '../../upnp/readAllPages';
 import { hasCapability } from '../../upnp/searchCriteria';
 import { assertNotAborted } from '../libraryErrors';
+import { readAllRanges } from '../paging/readAllRanges';
+import { getRangeObjects, getRangeTracks } from '../paging/readRange';
 import { buildSearchCriteria } from './buildSearchCriteria';
 import { hasSameText } from './recordingIdentity';
 
@@ -53,13 +54,17 @@ export function createServerLookup(description, services) {
 
   async function browseChildren(objectId, containerTitlePath) {
     const children = [];
-    const request = upnpClient.browseAllPages(
-      description,
-      { objectId, containerTitlePath },
-      page => {
-        children.push(...page.objects);
+    const fetchPage = range =>
+      upnpClient.browse(description, {
+        objectId,
+        containerTitlePath,
+        ...range,
+      });
+    const request = readAllRanges(fetchPage, {
+      onRange(range) {
+        children.push(...getRangeObjects(range));
       },
-    );
+    });
     // A server that rejects its own root is failing; its tracks are not gone.
     await (objectId === ROOT_OBJECT_ID ? request : ignoreRejection(request));
     return children;
@@ -127,9 +132,11 @@ export function createServerLookup(description, services) {
         upnpClient.search(description, { criteria, ...range }),
       );
     await ignoreRejection(
-      readAllPages(fetchPage, {}, page => {
-        tracks.push(...page.objects.filter(isTrack));
-        return tracks.length < MAX_SEARCH_RESULT_COUNT;
+      readAllRanges(fetchPage, {
+        onRange(range) {
+          tracks.push(...getRangeTracks(range));
+          return tracks.length < MAX_SEARCH_RESULT_COUNT;
+        },
       }),
     );
     return tracks;

@@ -66,7 +66,7 @@ export async function traverseRandomly(
         : await readRange(source, container, {
             startingIndex: pageIndex * PAGE_SIZE,
             count: PAGE_SIZE,
-            earlierResponseKeys: firstPage.responseKeys,
+            earlierRanges: [firstPage],
             signal,
           });
     const isBelowLimit =
