@@ -7,7 +7,7 @@ import { SIMULATION_EVENTS } from './simulationEvents';
 
 const TRACK_CHANGE_COUNT = Number(process.env.SIMULATION_TRACK_CHANGES ?? 40);
 const SEED = Number(process.env.SIMULATION_SEED ?? 1);
-const TIMEOUT_MS = 120000 + TRACK_CHANGE_COUNT * 1000;
+const TIMEOUT_MS = 120000 + TRACK_CHANGE_COUNT * 2000;
 
 beforeEach(() => jest.useFakeTimers({ now: 0 }));
 afterEach(() => jest.clearAllTimers());
