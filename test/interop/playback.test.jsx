@@ -36,7 +36,7 @@ beforeAll(() => {
 
 async function incrementSlider(name) {
   const sliders = await screen.findAllByRole(
-    'slider',
+    'adjustable',
     { name, disabled: false },
     WAIT_OPTIONS,
   );
