@@ -14,6 +14,7 @@ import {
   listAudibleTracks,
   renumberTracks,
   setUpPlayback,
+  TRACK_DURATION_SEC,
 } from '../support/playbackSetup';
 
 installFakeTimers();
@@ -244,6 +245,24 @@ test('keeps the track when the device restarts during it', async () => {
 
   expect(renderer.getPlayedTitles()).toEqual(['A']);
   expect(app.getCurrentTitle()).toBe('A');
+});
+
+test('a device restart just after an unseen track change leaves the queue at the new track', async () => {
+  const { app, renderer, tracks } = await setUpPlayback({
+    renderer: createFakeRenderer({ supportsEvents: false }),
+  });
+  await app.play(tracks);
+  await advanceSeconds(
+    TRACK_DURATION_SEC - renderer.getState().positionSec + 0.02,
+  );
+
+  renderer.restart();
+  renderer.setBehavior('offline');
+  await advanceSeconds(30);
+  renderer.setBehavior('normal');
+  await advanceSeconds(20);
+
+  expect(app.getCurrentTitle()).toBe('B');
 });
 
 test('a late response of the previous device changes nothing', async () => {

@@ -12,8 +12,11 @@ const TRACK_END_WINDOW_SEC = 1.5;
 const OVERRUN_WINDOW_SEC = 15;
 
 function getTrackEndDelayMs(overshootSec, advancesByItself) {
-  // A device that advances by itself only has to be read after the change.
-  const windowStartSec = advancesByItself ? 0.1 : -TRACK_END_LEAD_SEC;
+  // A device that advances by itself is read once before the change, so that a
+  // restart at that moment repeats nothing, and then only after it.
+  const isReadAfterChange =
+    advancesByItself && overshootSec >= -TRACK_END_LEAD_SEC;
+  const windowStartSec = isReadAfterChange ? 0.1 : -TRACK_END_LEAD_SEC;
   const windowDelayMs = advancesByItself
     ? UNSETTLED_POLL_DELAY_MS
     : TRACK_END_POLL_DELAY_MS;

@@ -1,5 +1,6 @@
 import { selectCanContinuePlayback } from '../../../devices/deviceSelectors';
 import { mergeDeviceChanges } from '../../deviceQueue/mergeDeviceChanges';
+import { getSuccessorEntry } from '../../queue/playOrder';
 import { entrySelected } from '../../queue/queueSlice';
 import { canContinueOnDevice } from '../commands/claimDevice';
 import { handleTrackFailure } from '../commands/startPlayback';
@@ -13,11 +14,13 @@ import { classifyObservation } from '../polling/classifyObservation';
 import {
   cueAt,
   getPlayerEntry,
+  getQueue,
   getQueuePositionSec,
   listQueuedItems,
 } from '../runtime';
 import {
   applyObservation,
+  getOvershootSec,
   hasPlausibleDuration,
   includesUri,
 } from '../session';
@@ -34,6 +37,8 @@ import {
   showExternalPlayback,
 } from './handleIdleObservation';
 
+const MAX_SKIPPED_TAIL_SEC = 1;
+
 const getLastPositionSec = player =>
   getQueuePositionSec(player, player.runtime.session.measuredAtMs);
 
@@ -43,11 +48,23 @@ function suspendQueue(player, observation) {
   showExternalPlayback(player, observation);
 }
 
+/** Returns the successor if the track was last seen in its final moments. */
+function findSuccessorOfFinishedTrack(player) {
+  const { session } = player.runtime;
+  const overshootSec = getOvershootSec(session, session.measuredAtMs);
+  const isFinished =
+    session.status === 'playing' &&
+    overshootSec !== null &&
+    overshootSec >= -MAX_SKIPPED_TAIL_SEC;
+  return isFinished ? getSuccessorEntry(getQueue(player)) : null;
+}
+
 function interruptSession(player, item) {
   const wasPaused = player.runtime.session.status === 'paused';
-  const positionSec = item ? 0 : getLastPositionSec(player);
-  if (item) {
-    player.dispatch(entrySelected(item.entryId));
+  const entryId = item?.entryId ?? findSuccessorOfFinishedTrack(player)?.id;
+  const positionSec = entryId ? 0 : getLastPositionSec(player);
+  if (entryId) {
+    player.dispatch(entrySelected(entryId));
   }
   cueAt(player, positionSec);
   if (!wasPaused) {
