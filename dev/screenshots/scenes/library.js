@@ -146,7 +146,23 @@ export const scenes = [
       await preview.page.getByRole('checkbox', { name: 'Salt Meadow' }).click();
     },
   },
-  createServerScene('browse-loading', 'hang', 'Attic server'),
+  {
+    name: 'browse-loading',
+    async run(preview) {
+      await preview.startWithDevice();
+      await preview.tap('Network server');
+      await preview.getButton('Attic server, Online').waitFor();
+      await preview.evaluate(({ platform }) => {
+        const { request } = platform.http;
+        // Holds Browse open for as long as the pictures take.
+        platform.http.request = options =>
+          options.body?.includes('BrowseDirectChildren')
+            ? new Promise(() => {})
+            : request(options);
+      });
+      await preview.tap(/^Attic server/);
+    },
+  },
   createServerScene('browse-error', 'fault', 'Couldn’t load this'),
   createServerScene('browse-offline', 'offline', 'Can’t reach Attic server'),
   {

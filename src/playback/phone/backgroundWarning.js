@@ -1,6 +1,7 @@
 import { selectIsAppActive } from '../../devices/deviceSelectors';
 import { showMessage } from '../../messages/messagesSlice';
 import { trackStarted } from '../playbackActions';
+import { selectIsNowPlayingVisible } from '../playbackSelectors';
 import {
   phonePlaybackBackgrounded,
   phonePlaybackRecovered,
@@ -23,7 +24,10 @@ function handleTrackStart(action, { dispatch, getState }) {
   }
   if (selectDependsOnPhoneServer(state) && !selectHasShownStartWarning(state)) {
     dispatch(startWarningShown());
-    dispatch(showMessage({ text: START_WARNING }));
+    // Now Playing shows the same warning as a banner.
+    if (!selectIsNowPlayingVisible(state)) {
+      dispatch(showMessage({ text: START_WARNING }));
+    }
   }
 }
 
