@@ -37,7 +37,7 @@ export const QUEUE_CURSOR_SETTING = {
 export function createQueueChunkSetting(chunkIndex) {
   return {
     key: `queue.tracks.${chunkIndex}`,
-    version: 2,
+    version: 1,
     defaultValue: [],
     isValid: records =>
       records.every(record =>

@@ -89,7 +89,7 @@ test('a position update writes nothing', async () => {
 
 test.each([
   ['queue.order', '{"version":1,"value":{"entryIds":7}}'],
-  ['queue.tracks.0', '{"version":2,"value":[null]}'],
+  ['queue.tracks.0', '{"version":1,"value":[null]}'],
   ['queue.cursor', '{"version":1,"val'],
   ['player.<udn>', '{"version":1,"value":{"session":{}}}'],
 ])('the app launches and plays with a corrupt %s', async (key, text) => {
