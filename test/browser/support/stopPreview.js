@@ -1,3 +1,3 @@
 module.exports = async function stopPreview() {
-  await globalThis.previewServer?.stop();
+  globalThis.previewProcess?.kill();
 };
