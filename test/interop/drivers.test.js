@@ -6,6 +6,7 @@ import { setUpTestNetwork } from './support/setUpTestNetwork';
 import { waitUntil } from './support/waitUntil';
 
 const SKIP_COUNT = 20;
+const SEEK_POSITIONS_SEC = [18, 2, 16, 4, 14, 6, 12, 8, 10, 20];
 
 describe.each(['gmediarender', 'rygel'])('%s', rendererName => {
   const network = setUpTestNetwork({
@@ -49,19 +50,42 @@ describe.each(['gmediarender', 'rygel'])('%s', rendererName => {
     );
   });
 
-  test('keeps playing after loads in quick succession', async () => {
+  async function browseTrack() {
     const [server] = await upnpClient.getDescriptions(
       network.minidlna.descriptionUrl,
     );
     const objectId = await network.minidlna.getObjectId(['Music', 'All Music']);
-    const [track] = (await upnpClient.browse(server, { objectId })).objects;
+    return (await upnpClient.browse(server, { objectId })).objects[0];
+  }
+
+  const waitForPosition = positionSec =>
+    waitUntil(
+      async () =>
+        (await controls.output.getStatus()).positionSec >= positionSec,
+    );
+
+  test('keeps playing after loads in quick succession', async () => {
+    const track = await browseTrack();
     for (let skipIndex = 0; skipIndex < SKIP_COUNT; skipIndex += 1) {
       await controls.output.loadTrack(track);
       await controls.output.play();
     }
-    await waitUntil(
-      async () => (await controls.output.getStatus()).positionSec >= 1,
-    );
+    await waitForPosition(1);
+    expect(await controls.output.getStatus()).toMatchObject({
+      status: 'playing',
+      uri: track.uri,
+    });
+  });
+
+  test('keeps playing after seeks in quick succession', async () => {
+    const track = await browseTrack();
+    await controls.output.loadTrack(track);
+    await controls.output.play();
+    await waitForPosition(1);
+    for (const positionSec of SEEK_POSITIONS_SEC) {
+      await controls.output.seek(positionSec);
+    }
+    await waitForPosition(SEEK_POSITIONS_SEC.at(-1) + 1);
     expect(await controls.output.getStatus()).toMatchObject({
       status: 'playing',
       uri: track.uri,

@@ -8,6 +8,7 @@ import { parsePositionInfo, parseTransportInfo } from './transportStatus';
 
 const STATUS_TIMEOUT_MS = 3000;
 const STATUS_POLL_INTERVAL_MS = 50;
+const STREAM_OPEN_MS = 250;
 const TRANSITION_UNAVAILABLE_FAULT = 701;
 const TRANSPORT_LOCKED_FAULT = 705;
 const STATUS_VARIABLE_NAMES = [
@@ -15,6 +16,17 @@ const STATUS_VARIABLE_NAMES = [
   'AVTransportURI',
   'CurrentTrackURI',
 ];
+
+/**
+ * Play and Seek make a renderer request the file, while it already reports
+ * PLAYING. A Stop or Seek that cancels that request can crash or hang it.
+ */
+async function waitForStream(requestedAtMs) {
+  const remainingMs = requestedAtMs + STREAM_OPEN_MS - Date.now();
+  if (remainingMs > 0) {
+    await sleep(Math.min(remainingMs, STREAM_OPEN_MS));
+  }
+}
 
 /** @returns {Output} Commands reach the renderer one at a time. */
 export function createAvTransportOutput(
@@ -25,6 +37,8 @@ export function createAvTransportOutput(
   // Lets a load on a stopped renderer skip the status request. Null if unknown.
   let knownStatus = null;
   let commandCount = 0;
+  let lastPlayAtMs = 0;
+  let lastSeekAtMs = 0;
 
   async function readTransportStatus() {
     const commandCountAtRequest = commandCount;
@@ -71,6 +85,7 @@ export function createAvTransportOutput(
 
   // Stop during a transition can hang a renderer until it is restarted.
   async function getSettledStatus() {
+    await waitForStream(Math.max(lastPlayAtMs, lastSeekAtMs));
     const isSettled = status => status !== null && status !== 'transitioning';
     return isSettled(knownStatus) ? knownStatus : waitForStatus(isSettled);
   }
@@ -125,6 +140,21 @@ export function createAvTransportOutput(
     };
   }
 
+  async function play() {
+    await requestStatus('Play', { Speed: 1 }, ['playing', 'transitioning']);
+    lastPlayAtMs = Date.now();
+  }
+
+  // Does not wait after Play, so that a resumed track's start is not audible.
+  async function seek(positionSec) {
+    await waitForStream(lastSeekAtMs);
+    await invoke('Seek', {
+      Unit: 'REL_TIME',
+      Target: formatUpnpDuration(positionSec),
+    });
+    lastSeekAtMs = Date.now();
+  }
+
   function stop() {
     return runCommand(async () => {
       await getSettledStatus();
@@ -138,10 +168,7 @@ export function createAvTransportOutput(
 
   return {
     loadTrack: track => runCommand(() => loadTrack(track)),
-    play: () =>
-      runCommand(() =>
-        requestStatus('Play', { Speed: 1 }, ['playing', 'transitioning']),
-      ),
+    play: () => runCommand(play),
     pause: hasAction('Pause') ? pause : stop,
     stop,
     getStatus,
@@ -157,13 +184,7 @@ export function createAvTransportOutput(
       getNextUri: async () => parseText((await invoke('GetMediaInfo')).NextURI),
     }),
     ...(hasAction('Seek') && {
-      seek: positionSec =>
-        runCommand(() =>
-          invoke('Seek', {
-            Unit: 'REL_TIME',
-            Target: formatUpnpDuration(positionSec),
-          }),
-        ),
+      seek: positionSec => runCommand(() => seek(positionSec)),
     }),
     ...(hasAction('Next') && {
       skipNext: () => runCommand(() => changeTransportState('Next')),

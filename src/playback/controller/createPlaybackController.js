@@ -23,6 +23,7 @@ import {
  */
 export function createPlaybackController(context) {
   let player = null;
+  let latestSeekId = 0;
   const getPlayer = () => player;
   const sleepTimer = createSleepTimer(context, getPlayer, pause);
 
@@ -75,9 +76,16 @@ export function createPlaybackController(context) {
     return runCommand(pausePlayback);
   }
 
+  /** Of several waiting seeks, only the latest is sent. */
   function seek(positionSec) {
     const entryId = getPlayerEntry(player)?.id;
-    return runCommand(target => seekPlayback(target, entryId, positionSec));
+    latestSeekId += 1;
+    const seekId = latestSeekId;
+    return runCommand(async target => {
+      if (seekId === latestSeekId) {
+        await seekPlayback(target, entryId, positionSec);
+      }
+    });
   }
 
   function getPositionSec() {

@@ -76,7 +76,7 @@ describe('output', () => {
       requiresStopBeforeLoad: true,
     });
     await playTrack(output, FIRST_TRACK);
-    await playTrack(output, SECOND_TRACK);
+    await advanceWhile(playTrack(output, SECOND_TRACK), 1000);
     expect(device.getPlayedTitles()).toEqual(['First', 'Second']);
   });
 
@@ -93,7 +93,7 @@ describe('output', () => {
   test('waits until an acknowledged Stop takes effect', async () => {
     const { device, output } = await connectRenderer({ stopDelayMs: 800 });
     await playTrack(output, FIRST_TRACK);
-    await advanceWhile(playTrack(output, SECOND_TRACK), 1000);
+    await advanceWhile(playTrack(output, SECOND_TRACK), 2000);
     expect(device.getState()).toMatchObject({
       transportState: 'PLAYING',
       uri: SECOND_TRACK.uri,
@@ -161,6 +161,40 @@ describe('output', () => {
   test('offers no preload without SetNextAVTransportURI', async () => {
     const { output } = await connectRenderer({ supportsNextUri: false });
     expect(output.preloadTrack).toBeUndefined();
+  });
+});
+
+describe('while the renderer opens a stream', () => {
+  const COMMANDS = {
+    Play: output => output.play(),
+    Seek: output => output.seek(30),
+    Stop: output => output.stop(),
+  };
+
+  test.each([
+    ['Stop', 'Play'],
+    ['Stop', 'Seek'],
+    ['Seek', 'Seek'],
+  ])('%s is sent 250 ms after %s', async (secondAction, firstAction) => {
+    const { device, output } = await connectRenderer();
+    await playTrack(output, FIRST_TRACK);
+    await jest.advanceTimersByTimeAsync(1000);
+    await COMMANDS[firstAction](output);
+    device.clearRequests();
+
+    COMMANDS[secondAction](output);
+
+    await jest.advanceTimersByTimeAsync(249);
+    expect(device.getActions(secondAction)).toHaveLength(0);
+    await jest.advanceTimersByTimeAsync(1);
+    expect(device.getActions(secondAction)).toHaveLength(1);
+  });
+
+  test('Seek follows Play without a delay', async () => {
+    const { device, output } = await connectRenderer();
+    await playTrack(output, FIRST_TRACK);
+    await advanceWhile(output.seek(30), 0);
+    expect(device.getActions('Seek')).toHaveLength(1);
   });
 });
 

@@ -102,6 +102,19 @@ test('a seek while stopped sets where Play starts', async () => {
   expect(renderer.getState().positionSec).toBeCloseTo(31, 0);
 });
 
+test('quick seeks send only the last position', async () => {
+  const { app, renderer, tracks } = await setUpPlayback();
+  await app.play(tracks);
+
+  app.store.dispatch(seekTo(10));
+  app.store.dispatch(seekTo(20));
+  await app.run(seekTo(30));
+
+  expect(renderer.getActions('Seek').map(({ args }) => args.Target)).toEqual([
+    '0:00:30',
+  ]);
+});
+
 test('quick taps on Next load only the last entry', async () => {
   const { app, renderer, tracks } = await setUpPlayback();
   await app.play(tracks);

@@ -1,4 +1,3 @@
-import { sleep } from '../../../lib/async';
 import { loadIntoDeviceQueue } from '../../deviceQueue/loadIntoDeviceQueue';
 import { raceWithSignal } from '../createTaskQueue';
 import {
@@ -10,22 +9,11 @@ import {
 import { createDeviceItem, createSession } from '../session';
 import { sendPreload } from '../tracks/syncPreload';
 
-// A Stop straight after Play can hang a renderer.
-const MIN_PLAY_TO_STOP_MS = 250;
-
-async function waitAfterPlay({ runtime }) {
-  const waitMs = runtime.commandedAtMs + MIN_PLAY_TO_STOP_MS - Date.now();
-  if (runtime.session && waitMs > 0) {
-    await sleep(Math.min(waitMs, MIN_PLAY_TO_STOP_MS));
-  }
-}
-
 /** Ends the session and silences its output. The device may be stopped already. */
 export async function stopSession(player) {
   const { runtime } = player;
   const output =
     runtime.session && getOutput(player, runtime.session.sourceType);
-  await waitAfterPlay(player);
   runtime.session = null;
   if (output) {
     await output.stop().catch(() => {});
@@ -35,7 +23,6 @@ export async function stopSession(player) {
 
 async function releasePreviousTrack(player, output) {
   const { session, preload } = player.runtime;
-  await waitAfterPlay(player);
   if (preload) {
     // A stale next URI makes some devices skip a track. A refusal is harmless:
     // the next URI is set again once playback has started.
