@@ -1,7 +1,8 @@
-import { devicePreferencesChanged } from './deviceActions';
+import { devicePreferencesChanged, deviceStatusChanged } from './deviceActions';
 import { createDeviceError } from './deviceErrors';
 import {
   selectDevicePreferences,
+  selectDeviceStatus,
   selectIsDeviceOn,
   selectVolume,
 } from './deviceSelectors';
@@ -102,22 +103,40 @@ export const enforceVolumeLimit = deviceId => async (dispatch, getState) => {
   }
 };
 
+const writeMuted = (deviceId, isMuted) =>
+  writeVolume(deviceId, 'mute', { isMuted }, volume =>
+    volume.setMuted(isMuted),
+  );
+
+/** Mutes, and stores the previous level if the device no longer reports one. */
+const muteDevice = deviceId => async (dispatch, getState) => {
+  const { level: levelBeforeMute } = selectVolume(getState());
+  await dispatch(writeMuted(deviceId, true));
+  // The mute has succeeded, so a failed reading is left to the next poll.
+  const volume = await dispatch(readVolume(deviceId)).catch(() => null);
+  if (volume?.level === null) {
+    dispatch(deviceStatusChanged({ deviceId, changes: { levelBeforeMute } }));
+  }
+};
+
+/** Unmutes, and restores the level on a device whose mute has reset it to 0. */
+const unmuteDevice = deviceId => async (dispatch, getState) => {
+  await dispatch(enforceVolumeLimit(deviceId));
+  const { levelBeforeMute } = selectDeviceStatus(getState(), deviceId);
+  await dispatch(writeMuted(deviceId, false));
+  if (levelBeforeMute && (await dispatch(readVolume(deviceId)))?.level === 0) {
+    await dispatch(writeVolumeLevel(deviceId, levelBeforeMute));
+  } else {
+    // A device that reports level 0 while muted shows its real level only now.
+    await dispatch(enforceVolumeLimit(deviceId));
+  }
+};
+
 export const setMuted = isMuted => dispatch =>
   dispatch(
-    runVolumeCommand(async deviceId => {
-      if (!isMuted) {
-        await dispatch(enforceVolumeLimit(deviceId));
-      }
-      await dispatch(
-        writeVolume(deviceId, 'mute', { isMuted }, volume =>
-          volume.setMuted(isMuted),
-        ),
-      );
-      if (!isMuted) {
-        // A device that reports level 0 while muted shows its real level only now.
-        await dispatch(enforceVolumeLimit(deviceId));
-      }
-    }),
+    runVolumeCommand(deviceId =>
+      dispatch(isMuted ? muteDevice(deviceId) : unmuteDevice(deviceId)),
+    ),
   );
 
 /** Stores the limit of the device that controls the volume, and applies it. */

@@ -92,11 +92,14 @@ describe('step', () => {
   });
 
   test('never writes back a level read while muted', async () => {
-    const { app, renderer } = await startWithRenderer({ profile: 'rygel' });
+    const { app, renderer } = await startWithRenderer({
+      profile: 'rygel',
+      volume: 30,
+    });
     await app.run(setMuted(true));
     await app.run(stepVolume(1));
     await app.run(setMuted(false));
-    expect(getSentLevels(renderer)).toEqual([]);
+    expect(getSentLevels(renderer)).toEqual([30]);
   });
 
   test('sends nothing after an invalid reading', async () => {

@@ -2,6 +2,7 @@ import fs from 'fs';
 import path from 'path';
 import { selectActiveDevicePreferences } from '../../src/devices/deviceSelectors';
 import { addDeviceByUrl } from '../../src/devices/discoveryThunks';
+import { setMuted, setVolume } from '../../src/devices/volumeThunks';
 import { collectContainerTracks } from '../../src/library/collectContainerTracks';
 import {
   selectCurrentEntry,
@@ -105,6 +106,19 @@ describe.each([
     await waitForStop(store);
 
     expect(getRenderer().getPlayedTitles()).toEqual(['Medium', 'B', 'C']);
+  });
+
+  test('is audible again after mute and unmute', async () => {
+    const { store } = await startPlayback(['Long']);
+    await waitForTitle('Long');
+    await store.dispatch(setVolume(80));
+
+    await store.dispatch(setMuted(true));
+    await store.dispatch(setMuted(false));
+
+    getRenderer().clearPlayedTracks();
+    await waitForTitle('Long');
+    expect((await getRenderer().getState()).volume).toBe(80);
   });
 
   test('survives a burst of skips', async () => {

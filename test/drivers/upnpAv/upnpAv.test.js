@@ -213,7 +213,7 @@ describe('rendering control', () => {
   });
 
   test('ignores a zero read while muted', async () => {
-    const { volume } = await connectRenderer({ readsZeroAfterMute: true });
+    const { volume } = await connectRenderer({ resetsVolumeOnMute: true });
     await volume.setMuted(true);
     expect(await volume.getVolume()).toEqual({ level: null, isMuted: true });
   });

@@ -55,8 +55,8 @@ export const DEFAULT_RENDERER_OPTIONS = {
   volumeRange: { minimum: 0, maximum: 100, step: 1 },
   /** A fixed GetVolume result, for example -1. */
   reportedVolume: null,
-  /** The volume reads 0 from a mute until the next SetVolume. */
-  readsZeroAfterMute: false,
+  /** A mute sets the volume to 0, and an unmute leaves it there. */
+  resetsVolumeOnMute: false,
   unmutesOnSetVolume: false,
   /** `{minimum, maximum, step}` adds bass and treble to RenderingControl. */
   toneRange: null,
@@ -82,6 +82,6 @@ export const RENDERER_PROFILES = {
     faultsOnPlayWhilePlaying: true,
     positionFormat: 'milliseconds',
     eventDelayMs: 150,
-    readsZeroAfterMute: true,
+    resetsVolumeOnMute: true,
   },
 };

@@ -18,10 +18,8 @@ export const parseBoolean = text => ['1', 'true', 'yes'].includes(text);
 /** `audio` is the device's live `{volume, isMuted, bass, treble}`, in native units. */
 export function createRenderingControlService({ options, audio }) {
   const { hasVolume, volumeRange, toneRange } = options;
-  let isVolumeHidden = false;
 
-  const getReportedVolume = () =>
-    options.reportedVolume ?? (isVolumeHidden ? 0 : audio.volume);
+  const getReportedVolume = () => options.reportedVolume ?? audio.volume;
 
   function updateAudio(changes) {
     Object.assign(audio, changes);
@@ -30,7 +28,6 @@ export function createRenderingControlService({ options, audio }) {
 
   function setVolume({ DesiredVolume }) {
     const volume = parseRangeValue(DesiredVolume, volumeRange);
-    isVolumeHidden = false;
     updateAudio({
       volume,
       isMuted: audio.isMuted && !options.unmutesOnSetVolume,
@@ -39,8 +36,8 @@ export function createRenderingControlService({ options, audio }) {
 
   function setMute({ DesiredMute }) {
     const isMuted = parseBoolean(DesiredMute);
-    isVolumeHidden ||= isMuted && options.readsZeroAfterMute;
-    updateAudio({ isMuted });
+    const volume = isMuted && options.resetsVolumeOnMute ? 0 : audio.volume;
+    updateAudio({ isMuted, volume });
   }
 
   const createAccessors = (name, inputs, getValue, handle) => ({
