@@ -4,6 +4,7 @@ import {
   failServer,
   tcpSockets,
 } from './nativeStubs/tcpSocketsStub';
+import { DeviceEventEmitter } from 'react-native';
 import net from 'react-native-tcp-socket';
 import { createTcp } from '../../src/platform/createTcp';
 import { flushPromises } from './nativeStubs/installNativeModule';
@@ -48,6 +49,16 @@ describe('server', () => {
     failServer('Software caused connection abort');
     await server.close();
     expect(tcpSockets.close).toHaveBeenCalledTimes(1);
+  });
+
+  test.each([
+    ['close', server => server.close()],
+    ['an error', () => failServer('Software caused connection abort')],
+  ])('removes its native event listeners after %s', async (title, end) => {
+    const initialCount = DeviceEventEmitter.listenerCount('connection');
+    await end(await listen());
+    await flushPromises();
+    expect(DeviceEventEmitter.listenerCount('connection')).toBe(initialCount);
   });
 
   test('keeps an open connection writable after close', async () => {

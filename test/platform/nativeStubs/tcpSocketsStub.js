@@ -18,7 +18,7 @@ export const tcpSockets = installNativeModule('TcpSockets', {
   write: jest.fn(),
   end: jest.fn(id => emitLater('close', { id })),
   destroy: jest.fn(id => emitLater('close', { id })),
-  close: jest.fn(),
+  close: jest.fn(id => emitLater('close', { id })),
 });
 
 /** Connects a peer to the most recent server and returns its controls. */
