@@ -1,8 +1,7 @@
-import { devicePreferencesChanged, deviceStatusChanged } from './deviceActions';
+import { devicePreferencesChanged } from './deviceActions';
 import { createDeviceError } from './deviceErrors';
 import {
   selectDevicePreferences,
-  selectDeviceStatus,
   selectIsDeviceOn,
   selectVolume,
 } from './deviceSelectors';
@@ -108,22 +107,12 @@ const writeMuted = (deviceId, isMuted) =>
     volume.setMuted(isMuted),
   );
 
-/** Mutes, and stores the previous level if the device no longer reports one. */
-const muteDevice = deviceId => async (dispatch, getState) => {
-  const { level: levelBeforeMute } = selectVolume(getState());
-  await dispatch(writeMuted(deviceId, true));
-  // The mute has succeeded, so a failed reading is left to the next poll.
-  const volume = await dispatch(readVolume(deviceId)).catch(() => null);
-  if (volume?.level === null) {
-    dispatch(deviceStatusChanged({ deviceId, changes: { levelBeforeMute } }));
-  }
-};
-
 /** Unmutes, and restores the level on a device whose mute has reset it to 0. */
-const unmuteDevice = deviceId => async (dispatch, getState) => {
+const unmuteDevice = deviceId => async (dispatch, getState, services) => {
   await dispatch(enforceVolumeLimit(deviceId));
-  const { levelBeforeMute } = selectDeviceStatus(getState(), deviceId);
   await dispatch(writeMuted(deviceId, false));
+  const { volume } = requireControls(services, deviceId);
+  const levelBeforeMute = volume.getLevelBeforeMute?.();
   if (levelBeforeMute && (await dispatch(readVolume(deviceId)))?.level === 0) {
     await dispatch(writeVolumeLevel(deviceId, levelBeforeMute));
   } else {
@@ -135,7 +124,7 @@ const unmuteDevice = deviceId => async (dispatch, getState) => {
 export const setMuted = isMuted => dispatch =>
   dispatch(
     runVolumeCommand(deviceId =>
-      dispatch(isMuted ? muteDevice(deviceId) : unmuteDevice(deviceId)),
+      dispatch(isMuted ? writeMuted(deviceId, true) : unmuteDevice(deviceId)),
     ),
   );
 

@@ -98,6 +98,8 @@
  *   `level` is 0 to 100, or null when the reading is unusable.
  * @property {(level: number) => Promise} setLevel
  * @property {(isMuted: boolean) => Promise} setMuted
+ * @property {() => ?number} [getLevelBeforeMute] The level that `setMuted` has
+ *   reset to 0, as a side effect on some devices.
  * @property {number} stepSize The smallest change of level that the device follows.
  * @property {(onChange: () => void) => () => void} [subscribe]
  */

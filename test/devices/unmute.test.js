@@ -23,6 +23,27 @@ describe('on a renderer whose mute resets the volume', () => {
     expect(renderer.getState()).toMatchObject({ volume: 60, isMuted: false });
   });
 
+  test('unmute restores a level that was lowered since the last poll', async () => {
+    const { app, renderer } = await startWithRenderer({
+      ...options,
+      volume: 80,
+      dropsEvents: true,
+    });
+    renderer.updateAudio({ volume: 10 });
+    await app.run(setMuted(true));
+    await app.run(setMuted(false));
+    expect(renderer.getState().volume).toBe(10);
+  });
+
+  test('unmute restores the level after a double tap while muted', async () => {
+    const { app, renderer } = await startMuted(options);
+    app.dispatch(setMuted(false));
+    await advanceTime(100);
+    await app.run(setMuted(true));
+    await app.run(setMuted(false));
+    expect(renderer.getState().volume).toBe(60);
+  });
+
   test('unmute obeys a limit that was set meanwhile', async () => {
     const { app, renderer } = await startMuted(options);
     await app.run(setVolumeLimit(40));

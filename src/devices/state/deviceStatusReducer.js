@@ -17,8 +17,6 @@ export const INITIAL_DEVICE_STATUS = Object.freeze({
   inputs: [],
   activeInputId: null,
   volume: null,
-  /** The level that our mute has reset to 0, until another level is known. */
-  levelBeforeMute: null,
   tone: null,
   format: null,
   deviceName: null,
@@ -54,14 +52,8 @@ export const deviceStatusReducer = createReducer({}, builder =>
         format: null,
       }),
     )
-    .addCase(
-      deviceStatusChanged,
-      (state, { payload: { deviceId, changes } }) => {
-        updateStatus(state, deviceId, changes);
-        if (Number.isFinite(changes.volume?.level)) {
-          state[deviceId].levelBeforeMute = null;
-        }
-      },
+    .addCase(deviceStatusChanged, (state, { payload: { deviceId, changes } }) =>
+      updateStatus(state, deviceId, changes),
     )
     .addCase(volumeInvalidated, (state, { payload: { deviceId } }) => {
       if (state[deviceId]?.volume) {

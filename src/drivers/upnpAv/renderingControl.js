@@ -26,6 +26,8 @@ export function createVolumeControl({
     return null;
   }
   const range = ranges.Volume ?? DEFAULT_VOLUME_RANGE;
+  // Set if our mute has reset the level to 0, until another level is known.
+  let levelBeforeMute = null;
 
   async function getVolume() {
     const [volumeOutputs, muteOutputs] = await Promise.all([
@@ -39,20 +41,40 @@ export function createVolumeControl({
       range,
     );
     const isMuted = parseBoolean(muteOutputs?.CurrentMute);
-    // Some renderers read zero while muted, whatever the level is.
+    if (level > 0) {
+      levelBeforeMute = null;
+    }
+    // A zero read while muted may be the effect of the mute.
     return { level: isMuted && level === 0 ? null : level, isMuted };
+  }
+
+  function setLevel(level) {
+    levelBeforeMute = null;
+    return invoke('SetVolume', {
+      ...MASTER_CHANNEL,
+      DesiredVolume: convertToNativeVolume(level, range),
+    });
+  }
+
+  const sendMute = isMuted =>
+    invoke('SetMute', { ...MASTER_CHANNEL, DesiredMute: isMuted });
+
+  async function mute() {
+    // A failed reading must not fail the mute.
+    const readLevel = async () => (await getVolume().catch(() => null))?.level;
+    const level = await readLevel();
+    await sendMute(true);
+    if (level > 0 && (await readLevel()) === null) {
+      levelBeforeMute = level;
+    }
   }
 
   return {
     stepSize: getVolumeStepSize(range),
     getVolume,
-    setLevel: level =>
-      invoke('SetVolume', {
-        ...MASTER_CHANNEL,
-        DesiredVolume: convertToNativeVolume(level, range),
-      }),
-    setMuted: isMuted =>
-      invoke('SetMute', { ...MASTER_CHANNEL, DesiredMute: isMuted }),
+    getLevelBeforeMute: () => levelBeforeMute,
+    setLevel,
+    setMuted: isMuted => (isMuted ? mute() : sendMute(false)),
     subscribe: onChange =>
       subscribeToVariables(upnpClient, service, ['Volume', 'Mute'], onChange),
   };
