@@ -151,14 +151,16 @@ export function hasPlausibleDuration({ durationSec, reportedDurationSec }) {
 
 /**
  * Metadata has millisecond precision but can be wrong; the device's value can
- * be left over from the previous track until the session is confirmed.
+ * be left over from the previous track until the session has settled and is
+ * confirmed.
  */
 export function getDurationSec(session) {
   const { durationSec, reportedDurationSec, isConfirmed } = session;
   if (durationSec === null || reportedDurationSec === null) {
     return durationSec ?? reportedDurationSec;
   }
-  return hasPlausibleDuration(session) || !isConfirmed
+  const isSettling = session.observedAtMs - session.startedAtMs < SETTLE_MS;
+  return hasPlausibleDuration(session) || !isConfirmed || isSettling
     ? durationSec
     : reportedDurationSec;
 }

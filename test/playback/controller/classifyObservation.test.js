@@ -32,3 +32,28 @@ test.each([
 
   expect(verdict.type).toBe(expectedType);
 });
+
+test("an early seek to the end advances despite the previous track's duration", () => {
+  const track = { uri: 'http://127.0.0.1/1.flac', durationSec: 8 };
+  const session = createSession(
+    createDeviceItem('1', track),
+    'networkServer',
+    0,
+    {
+      status: 'playing',
+      hasPlayed: true,
+      isConfirmed: true,
+      positionSec: 7,
+      observedAtMs: 300,
+      reportedDurationSec: 40,
+    },
+  );
+  const observation = { status: 'playing', uri: preload.uris[0], atMs: 400 };
+
+  const verdict = classifyObservation(session, observation, {
+    upcoming: [preload],
+    others: [],
+  });
+
+  expect(verdict.type).toBe('advanced');
+});
