@@ -19,7 +19,7 @@ const STATUS_VARIABLE_NAMES = [
 
 /**
  * Play and Seek make a renderer request the file, while it already reports
- * PLAYING. A Stop or Seek that cancels that request can crash or hang it.
+ * PLAYING. A Stop or Seek during that request can crash it, hang it or be lost.
  */
 async function waitForStream(requestedAtMs) {
   const remainingMs = requestedAtMs + STREAM_OPEN_MS - Date.now();
@@ -37,8 +37,7 @@ export function createAvTransportOutput(
   // Lets a load on a stopped renderer skip the status request. Null if unknown.
   let knownStatus = null;
   let commandCount = 0;
-  let lastPlayAtMs = 0;
-  let lastSeekAtMs = 0;
+  let streamRequestedAtMs = 0;
 
   async function readTransportStatus() {
     const commandCountAtRequest = commandCount;
@@ -85,7 +84,7 @@ export function createAvTransportOutput(
 
   // Stop during a transition can hang a renderer until it is restarted.
   async function getSettledStatus() {
-    await waitForStream(Math.max(lastPlayAtMs, lastSeekAtMs));
+    await waitForStream(streamRequestedAtMs);
     const isSettled = status => status !== null && status !== 'transitioning';
     return isSettled(knownStatus) ? knownStatus : waitForStatus(isSettled);
   }
@@ -142,17 +141,16 @@ export function createAvTransportOutput(
 
   async function play() {
     await requestStatus('Play', { Speed: 1 }, ['playing', 'transitioning']);
-    lastPlayAtMs = Date.now();
+    streamRequestedAtMs = Date.now();
   }
 
-  // Does not wait after Play, so that a resumed track's start is not audible.
   async function seek(positionSec) {
-    await waitForStream(lastSeekAtMs);
+    await waitForStream(streamRequestedAtMs);
     await invoke('Seek', {
       Unit: 'REL_TIME',
       Target: formatUpnpDuration(positionSec),
     });
-    lastSeekAtMs = Date.now();
+    streamRequestedAtMs = Date.now();
   }
 
   function stop() {
