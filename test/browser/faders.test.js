@@ -11,13 +11,21 @@ async function openAmplifier() {
   );
   const getSlider = name =>
     preview.page.getByRole('slider', { name }).filter({ visible: true });
+  /** Waits first, so that an unexpected further write shows. */
   async function readAudio() {
     await preview.page.waitForTimeout(SETTLE_MS);
     return preview.evaluate(
       ({ demoNetwork }) => demoNetwork.devices.livingRoom.audio,
     );
   }
-  return { ...preview, getSlider, readAudio };
+  const waitForAudio = (name, value) =>
+    preview.page.waitForFunction(
+      expected =>
+        window.preview.demoNetwork.devices.livingRoom.audio[expected.name] ===
+        expected.value,
+      { name, value },
+    );
+  return { ...preview, getSlider, readAudio, waitForAudio };
 }
 
 async function dragFader({ getSlider, drag }, name, stepCount) {
@@ -30,6 +38,7 @@ test('dragging the bass fader up four ticks sets +4', async () => {
   const preview = await openAmplifier();
   await preview.tap('Menu', /^Tone$/);
   await dragFader(preview, 'Bass', 4);
+  await preview.waitForAudio('bass', 4);
   expect((await preview.readAudio()).bass).toBe(4);
 });
 
@@ -37,13 +46,15 @@ test('a fader dragged past its end stops at -10', async () => {
   const preview = await openAmplifier();
   await preview.tap('Menu', /^Tone$/);
   await dragFader(preview, 'Mid', -14);
+  await preview.waitForAudio('mid', -10);
   expect((await preview.readAudio()).mid).toBe(-10);
 });
 
 test('a long press resets one fader', async () => {
-  const { tap, getSlider, readAudio } = await openAmplifier();
+  const { tap, getSlider, readAudio, waitForAudio } = await openAmplifier();
   await tap('Menu', /^Tone$/);
   await getSlider('Treble').click({ position: { x: 32, y: 40 }, delay: 900 });
+  await waitForAudio('treble', 0);
   expect((await readAudio()).treble).toBe(0);
 });
 
@@ -55,8 +66,9 @@ test('a fader ignores a drag on Bluetooth', async () => {
 });
 
 test('a tap at the far end of the volume slider moves it one step', async () => {
-  const { getSlider, readAudio } = await openAmplifier();
+  const { getSlider, readAudio, waitForAudio } = await openAmplifier();
   const { width } = await getSlider('Volume').boundingBox();
   await getSlider('Volume').click({ position: { x: width - 4, y: 24 } });
+  await waitForAudio('volume', 40);
   expect((await readAudio()).volume).toBe(40);
 });

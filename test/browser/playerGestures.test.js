@@ -26,6 +26,13 @@ const getRendererState = preview =>
     demoNetwork.devices.livingRoom.getState(),
   );
 
+const waitForAction = (preview, actionName) =>
+  preview.page.waitForFunction(
+    name =>
+      window.preview.demoNetwork.devices.livingRoom.getActions(name).length > 0,
+    actionName,
+  );
+
 const getSlider = (preview, name) =>
   preview.page.getByRole('slider', { name }).filter({ visible: true });
 
@@ -61,7 +68,7 @@ test('dragging the seek bar to three quarters seeks there', async () => {
   const preview = await openNowPlaying();
   await preview.tap(/^Pause$/);
   await preview.drag(getSlider(preview, 'Position'), { x: 82 });
-  await preview.page.waitForTimeout(1500);
+  await waitForAction(preview, 'Seek');
   const { positionSec } = await getRendererState(preview);
   expect(positionSec / 292).toBeCloseTo(0.75, 1);
 });
@@ -70,7 +77,7 @@ test('a tap at the end of the volume slider raises it one small step', async () 
   const preview = await openNowPlaying();
   const { volume: startVolume } = await getRendererState(preview);
   await getSlider(preview, 'Volume').click({ position: { x: 220, y: 24 } });
-  await preview.page.waitForTimeout(1500);
+  await waitForAction(preview, 'main/setVolume');
   const { volume } = await getRendererState(preview);
   expect([1, 2, 3]).toContain(volume - startVolume);
 });
@@ -80,6 +87,6 @@ test('dragging a sheet down dismisses it', async () => {
   await preview.tap(/^More$/);
   const sheet = preview.page.getByRole('dialog');
   await preview.drag(sheet.getByRole('heading'), { y: 160 });
-  await preview.page.waitForTimeout(1000);
+  await sheet.waitFor({ state: 'detached' });
   expect(await sheet.count()).toBe(0);
 });
