@@ -81,9 +81,9 @@ export function createPlaybackController(context) {
     const entryId = getPlayerEntry(player)?.id;
     latestSeekId += 1;
     const seekId = latestSeekId;
-    return runCommand(async target => {
+    return runCommand(async (target, signal) => {
       if (seekId === latestSeekId) {
-        await seekPlayback(target, entryId, positionSec);
+        await seekPlayback(target, entryId, positionSec, signal);
       }
     });
   }

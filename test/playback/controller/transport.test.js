@@ -102,6 +102,20 @@ test('a seek while stopped sets where Play starts', async () => {
   expect(renderer.getState().positionSec).toBeCloseTo(31, 0);
 });
 
+test('a seek at the change of track stays in its own track', async () => {
+  const { app, renderer, tracks } = await setUpPlayback({
+    rendererOptions: { profile: 'rygel' },
+  });
+  await app.play(tracks);
+  await advanceSeconds(60 - renderer.getState().positionSec + 0.01);
+
+  await app.run(seekTo(20));
+  await advanceSeconds(5);
+
+  expect(renderer.getState().title).toBe('A');
+  expect(renderer.getState().positionSec).toBeGreaterThan(20);
+});
+
 test('quick seeks send only the last position', async () => {
   const { app, renderer, tracks } = await setUpPlayback();
   await app.play(tracks);

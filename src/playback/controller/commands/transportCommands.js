@@ -14,7 +14,7 @@ import {
   getPlayerEntry,
   getQueuePositionSec,
 } from '../runtime';
-import { applyCommand, getDurationSec } from '../session';
+import { applyCommand, getDurationSec, getOvershootSec } from '../session';
 import { claimDevice } from './claimDevice';
 import { startPlayback } from './startPlayback';
 
@@ -22,6 +22,7 @@ import { startPlayback } from './startPlayback';
 const MIN_SEEK_REMAINDER_SEC = 1;
 const SEEK_VERIFICATION_DELAY_MS = 700;
 const SEEK_TOLERANCE_SEC = 2;
+const TRACK_CHANGE_MARGIN_SEC = 0.5;
 
 const getObservedOutput = player =>
   requireOutput(player, getObservedSourceType(player));
@@ -153,8 +154,18 @@ export async function resumePlayback(player, signal) {
   }
 }
 
+/** True if the device may have left the track by the time a command arrives. */
+function isAtTrackChange(session) {
+  const overshootSec = session && getOvershootSec(session, Date.now());
+  return (
+    overshootSec !== null &&
+    session.status === 'playing' &&
+    Math.abs(overshootSec) <= TRACK_CHANGE_MARGIN_SEC
+  );
+}
+
 /** Does nothing if the entry `entryId` has ended since the user's gesture. */
-export async function seekPlayback(player, entryId, requestedSec) {
+export async function seekPlayback(player, entryId, requestedSec, signal) {
   const { runtime } = player;
   const entry = getPlayerEntry(player);
   const durationSec = runtime.session
@@ -173,6 +184,9 @@ export async function seekPlayback(player, entryId, requestedSec) {
     await sendExternalCommand(player, output => output.seek?.(positionSec), {
       positionSec,
     });
+  } else if (entry?.id === entryId && isAtTrackChange(runtime.session)) {
+    // A Seek could apply to the next track.
+    await startPlayback(player, { positionSec }, signal);
   } else if (entry?.id === entryId && runtime.session) {
     runtime.session = { ...runtime.session, pendingSeekSec: positionSec };
     await sendPendingCommands(player);
