@@ -92,6 +92,10 @@ export function createProgram(programName, options) {
     return program.udn;
   }
 
+  const hasLoggedReady = () =>
+    !definition.readyLogText ||
+    program.readLog().includes(definition.readyLogText);
+
   const program = {
     name: definition.name,
     udn: null,
@@ -103,7 +107,7 @@ export function createProgram(programName, options) {
       settings.port = port;
       await spawnProcess();
       try {
-        await waitUntil(readDescription, {
+        await waitUntil(() => hasLoggedReady() && readDescription(), {
           description: `${programName} to answer`,
         });
       } catch (error) {

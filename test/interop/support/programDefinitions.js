@@ -9,6 +9,7 @@ import { TEST_INTERFACE } from './testAddress';
  * @property {number} port
  * @property {(settings: object) => string[]} configure Writes its configuration and returns its command.
  * @property {(settings: object) => string} getDescriptionPath
+ * @property {string} [readyLogText] Logged once it is ready, if it answers requests earlier.
  * @property {string[]} [allTracksPath] Of a server: the container that lists every track.
  * @property {string} [databasePath] Of a server: relative to its state directory.
  */
@@ -133,6 +134,8 @@ export const PROGRAM_DEFINITIONS = {
     port: 49494,
     configure: configureGmediarender,
     getDescriptionPath: () => '/description.xml',
+    // An action before this line can abort it with a failed assertion.
+    readyLogText: 'Ready for rendering.',
   },
   rygel: {
     name: 'Rygel renderer',
