@@ -231,3 +231,17 @@ test('a Pause that the device missed is sent when it answers again', async () =>
 
   expect(renderer.getState().transportState).toBe('PAUSED_PLAYBACK');
 });
+
+test('a Pause just after the end of a track holds back the next one', async () => {
+  const { app, renderer, tracks } = await setUpPlayback({
+    rendererOptions: { nextUriBehavior: 'ignored' },
+  });
+  await app.play(tracks);
+  await advanceSeconds(60 - renderer.getState().positionSec + 0.01);
+
+  await app.run(togglePlayPause());
+  await advanceSeconds(5);
+
+  expect(renderer.getPlayedTitles()).toEqual(['A']);
+  expect(app.getMessageTexts()).toEqual([]);
+});

@@ -52,7 +52,22 @@ async function sendExternalCommand(player, request, changes) {
   }
 }
 
-/** A Pause without a response stays pending until the device answers a poll. */
+/** True if the device may have left the track by the time a command arrives. */
+function isAtTrackChange(session) {
+  if (session?.status !== 'playing') {
+    return false;
+  }
+  const overshootSec = getOvershootSec(session, Date.now()) ?? Infinity;
+  return (
+    session.stoppedAtMs !== null ||
+    Math.abs(overshootSec) <= TRACK_CHANGE_MARGIN_SEC
+  );
+}
+
+/**
+ * A Pause stays pending until the next poll if it gets no response, or if it is
+ * refused because the track has just ended.
+ */
 async function sendPause(player) {
   const { runtime } = player;
   try {
@@ -61,11 +76,15 @@ async function sendPause(player) {
       status: 'paused',
     });
   } catch (error) {
+    const hasNoResponse = isNoResponseError(error);
+    const hasTrackEnded = !hasNoResponse && isAtTrackChange(runtime.session);
     runtime.session = {
       ...runtime.session,
-      isPausePending: isNoResponseError(error),
+      isPausePending: hasNoResponse || hasTrackEnded,
     };
-    reportDeviceError(player, error);
+    if (!hasTrackEnded) {
+      reportDeviceError(player, error);
+    }
   }
 }
 
@@ -152,16 +171,6 @@ export async function resumePlayback(player, signal) {
       status: 'playing',
     });
   }
-}
-
-/** True if the device may have left the track by the time a command arrives. */
-function isAtTrackChange(session) {
-  const overshootSec = session && getOvershootSec(session, Date.now());
-  return (
-    overshootSec !== null &&
-    session.status === 'playing' &&
-    Math.abs(overshootSec) <= TRACK_CHANGE_MARGIN_SEC
-  );
 }
 
 /** Does nothing if the entry `entryId` has ended since the user's gesture. */
