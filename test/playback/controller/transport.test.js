@@ -14,17 +14,16 @@ import {
   playTracks,
   removeQueueEntry,
 } from '../../../src/playback/queueThunks';
+import { listActionNames } from '../../drivers/support/connectFakeDevice';
 import {
   advanceSeconds,
   installFakeTimers,
   listAudibleTracks,
   setUpPlayback,
+  TRACK_DURATION_SEC,
 } from '../support/playbackSetup';
 
 installFakeTimers();
-
-const listActionNames = device =>
-  device.getActions().map(({ actionName }) => actionName);
 
 test('a browsed track starts with two requests and no lookup', async () => {
   const { app, renderer, server, tracks } = await setUpPlayback();
@@ -107,7 +106,9 @@ test('a seek at the change of track stays in its own track', async () => {
     rendererOptions: { profile: 'rygel' },
   });
   await app.play(tracks);
-  await advanceSeconds(60 - renderer.getState().positionSec + 0.01);
+  await advanceSeconds(
+    TRACK_DURATION_SEC - renderer.getState().positionSec + 0.01,
+  );
 
   await app.run(seekTo(20));
   await advanceSeconds(5);
@@ -237,7 +238,9 @@ test('a Pause just after the end of a track holds back the next one', async () =
     rendererOptions: { nextUriBehavior: 'ignored' },
   });
   await app.play(tracks);
-  await advanceSeconds(60 - renderer.getState().positionSec + 0.01);
+  await advanceSeconds(
+    TRACK_DURATION_SEC - renderer.getState().positionSec + 0.01,
+  );
 
   await app.run(togglePlayPause());
   await advanceSeconds(5);

@@ -1,3 +1,4 @@
+import { listActionNames } from '../../drivers/support/connectFakeDevice';
 import { createFakeOpenHomeRenderer } from '../../fakes/fakeOpenHomeRenderer';
 import { setUpPlayback } from './playbackSetup';
 
@@ -24,7 +25,4 @@ export async function setUpPlayingQueue(
 }
 
 export const listWrites = renderer =>
-  renderer
-    .getActions()
-    .map(({ actionName }) => actionName)
-    .filter(name => WRITE_ACTION_NAMES.includes(name));
+  listActionNames(renderer).filter(name => WRITE_ACTION_NAMES.includes(name));
